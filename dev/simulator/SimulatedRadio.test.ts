@@ -1,0 +1,3 @@
+import {describeTransportContract} from '../../test/contract/transportContract';
+
+describeTransportContract('SimulatedRadio', radio => radio);

@@ -1,0 +1,27 @@
+import {createInstance, type i18n} from 'i18next';
+
+import {app} from './en/app';
+import {common} from './en/common';
+import {errors} from './en/errors';
+import {lights} from './en/lights';
+import {settings} from './en/settings';
+
+const translation = {...app, ...common, ...lights, ...settings, errors};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof translation};
+  }
+}
+
+export function createI18n(): i18n {
+  const instance = createInstance();
+  // With bundled resources, init() completes before it returns.
+  void instance.init({
+    lng: 'en',
+    resources: {en: {translation}},
+    // React Native renders text as is. HTML output escapes it separately.
+    interpolation: {escapeValue: false},
+  });
+  return instance;
+}

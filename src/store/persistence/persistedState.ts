@@ -1,0 +1,25 @@
+import type {z} from 'zod';
+
+import {lightDraftsSchema} from '@domain/drafts';
+import {lightSchema} from '@domain/light';
+
+/** Each record of these collections is stored under a key of its own. */
+export const RECORD_SCHEMAS = {
+  savedLights: lightSchema,
+  drafts: lightDraftsSchema,
+};
+
+export type CollectionName = keyof typeof RECORD_SCHEMAS;
+
+export type PersistedState = {
+  [Name in CollectionName]: Record<
+    string,
+    z.output<(typeof RECORD_SCHEMAS)[Name]>
+  >;
+};
+
+export const COLLECTION_NAMES = Object.keys(RECORD_SCHEMAS) as CollectionName[];
+
+export function createEmptyPersistedState(): PersistedState {
+  return {savedLights: {}, drafts: {}};
+}

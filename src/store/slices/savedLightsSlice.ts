@@ -1,0 +1,68 @@
+import type {LightInfo, LightLabels} from '@domain/light';
+import {type SettingGroups, mergeSettingGroups} from '@domain/settings';
+
+import type {SliceContext} from '../types';
+
+export interface SavedLightsSlice {
+  /** Creates the entry on a light's first connection. */
+  recordConnection(info: LightInfo): void;
+  /** Stores a snapshot, unless a group is missing from `groups`. */
+  recordSettings(lightId: string, groups: Partial<SettingGroups>): void;
+  renameLight(lightId: string, labels: LightLabels): void;
+  /** Disconnects the light if it is connected. */
+  deleteLight(lightId: string): void;
+}
+
+export function createSavedLightsSlice({
+  set,
+  get,
+}: SliceContext): SavedLightsSlice {
+  return {
+    recordConnection: ({id, model, serial, firmwareVersion}) => {
+      const previous = get().savedLights[id];
+      set(state => {
+        state.savedLights[id] = {
+          nickname: '',
+          site: '',
+          lastKnownSettings: null,
+          ...previous,
+          id,
+          model,
+          serial,
+          firmwareVersion,
+          lastConnectedAt: new Date().toISOString(),
+        };
+      });
+    },
+    recordSettings: (lightId, groups) => {
+      const settings = mergeSettingGroups(groups);
+      if (!settings) {
+        return;
+      }
+      const snapshot = {...settings, readAt: new Date().toISOString()};
+      set(state => {
+        const light = state.savedLights[lightId];
+        if (light) {
+          light.lastKnownSettings = snapshot;
+        }
+      });
+    },
+    renameLight: (lightId, {nickname, site}) =>
+      set(state => {
+        const light = state.savedLights[lightId];
+        if (light) {
+          light.nickname = nickname;
+          light.site = site;
+        }
+      }),
+    deleteLight: lightId => {
+      if (get().connection?.lightId === lightId) {
+        get().disconnectLight();
+      }
+      set(state => {
+        delete state.savedLights[lightId];
+        delete state.drafts[lightId];
+      });
+    },
+  };
+}

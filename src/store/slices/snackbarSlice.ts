@@ -1,0 +1,57 @@
+import type {ParseKeys} from 'i18next';
+
+import type {ErrorCode} from '@api/errors';
+
+import type {SliceContext} from '../types';
+
+export interface SnackbarMessage {
+  textKey: ParseKeys;
+  values?: Record<string, string | number>;
+  action?: {labelKey: ParseKeys; onPress: () => void};
+  /** Keeps the message until the user dismisses it. */
+  isPersistent?: boolean;
+}
+
+export interface SnackbarSlice {
+  snackbar: (SnackbarMessage & {id: number}) | null;
+  /** Height of the visible bottom bar, which the snackbar must not cover. */
+  bottomBarHeight: number;
+  showSnackbar(message: SnackbarMessage): void;
+  showSuccess(message: SnackbarMessage): void;
+  showError(errorCode: ErrorCode): void;
+  hideSnackbar(id: number): void;
+  setBottomBarHeight(height: number): void;
+}
+
+export function createSnackbarSlice({
+  set,
+  get,
+  services: {haptics},
+}: SliceContext): SnackbarSlice {
+  let messageCount = 0;
+  return {
+    snackbar: null,
+    bottomBarHeight: 0,
+    showSnackbar: message => {
+      messageCount += 1;
+      set({snackbar: {...message, id: messageCount}});
+    },
+    showSuccess: message => {
+      haptics.playFeedback('success');
+      get().showSnackbar(message);
+    },
+    showError: errorCode => {
+      haptics.playFeedback('error');
+      get().showSnackbar({
+        textKey: `errors.${errorCode}`,
+        isPersistent: true,
+      });
+    },
+    hideSnackbar: id => {
+      if (get().snackbar?.id === id) {
+        set({snackbar: null});
+      }
+    },
+    setBottomBarHeight: bottomBarHeight => set({bottomBarHeight}),
+  };
+}

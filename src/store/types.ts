@@ -1,0 +1,44 @@
+import type {QueryClient} from '@tanstack/react-query';
+import type {Draft} from 'immer';
+import type {StoreApi} from 'zustand';
+
+import type {ScanController} from '@api/light/scanController';
+import type {SessionManager} from '@api/light/sessionManager';
+import type {SightingRegistry} from '@api/light/sightingRegistry';
+import type {AppServices} from '@api/types';
+
+import type {PersistedState} from './persistence/persistedState';
+import type {ConnectionSlice} from './slices/connectionSlice';
+import type {DraftsSlice} from './slices/draftsSlice';
+import type {SavedLightsSlice} from './slices/savedLightsSlice';
+import type {ScanSlice} from './slices/scanSlice';
+import type {SettingsSlice} from './slices/settingsSlice';
+import type {SnackbarSlice} from './slices/snackbarSlice';
+import type {StorageSlice} from './slices/storageSlice';
+
+export type AppState = PersistedState &
+  ConnectionSlice &
+  DraftsSlice &
+  SavedLightsSlice &
+  ScanSlice &
+  SettingsSlice &
+  SnackbarSlice &
+  StorageSlice;
+
+export interface StoreDependencies {
+  services: AppServices;
+  queryClient: QueryClient;
+  scanController: ScanController;
+  sightings: SightingRegistry;
+  sessions: SessionManager;
+}
+
+export interface SliceContext extends StoreDependencies {
+  set: (update: Partial<AppState> | ((state: Draft<AppState>) => void)) => void;
+  get: () => AppState;
+  subscribe: StoreApi<AppState>['subscribe'];
+}
+
+export interface AppRuntime extends StoreDependencies {
+  store: StoreApi<AppState>;
+}
