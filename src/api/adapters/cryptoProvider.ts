@@ -1,0 +1,13 @@
+import {CryptoDigestAlgorithm, digest, randomUUID} from 'expo-crypto';
+
+import type {CryptoProvider} from '../types';
+
+export const cryptoProvider: CryptoProvider = {
+  createUuid: randomUUID,
+  computeSha256: async content => {
+    const hash = await digest(CryptoDigestAlgorithm.SHA256, content);
+    return Array.from(new Uint8Array(hash), byte =>
+      byte.toString(16).padStart(2, '0'),
+    ).join('');
+  },
+};
