@@ -1,0 +1,64 @@
+import {z} from 'zod';
+
+import {
+  REFERENCE_NIGHT,
+  formatClockTime,
+  resolveSegment,
+} from '@domain/nightAxis';
+import {createIntegerTextSchema} from '@domain/range';
+import {
+  ANCHORS,
+  DURATION_MIN_RANGE,
+  OFFSET_MIN_RANGE,
+  PERCENT_RANGE,
+  type Segment,
+  clockTimeSchema,
+} from '@domain/segment';
+
+export const segmentFormSchema = z.object({
+  anchor: z.enum(ANCHORS),
+  clockTime: clockTimeSchema,
+  offsetMin: createIntegerTextSchema(OFFSET_MIN_RANGE),
+  durationMin: createIntegerTextSchema(DURATION_MIN_RANGE),
+  brightnessPct: createIntegerTextSchema(PERCENT_RANGE),
+});
+
+export type SegmentFormValues = z.input<typeof segmentFormSchema>;
+
+/** Returns the segment's start on the reference night as `HH:mm`. */
+export function getStartTime(segment: Segment): string {
+  const interval = resolveSegment(segment, REFERENCE_NIGHT);
+  return formatClockTime(interval?.startMin ?? REFERENCE_NIGHT.duskMin);
+}
+
+export function createFormValues(segment: Segment): SegmentFormValues {
+  return {
+    anchor: segment.anchor,
+    clockTime: segment.clockTime ?? getStartTime(segment),
+    offsetMin: String(segment.offsetMin),
+    durationMin: String(segment.durationMin),
+    brightnessPct: String(segment.brightnessPct),
+  };
+}
+
+function parseNumber(text: string): number | undefined {
+  const value = Number(text);
+  return text.trim() !== '' && Number.isFinite(value) ? value : undefined;
+}
+
+/**
+ * Converts typed values to a draft segment. An invalid number is kept, so that
+ * validation reports it; a field without a number keeps the `original` value.
+ */
+export function createDraftSegment(
+  values: SegmentFormValues,
+  original: Segment,
+): Omit<Segment, 'index'> {
+  return {
+    anchor: values.anchor,
+    clockTime: values.anchor === 'clock' ? values.clockTime : null,
+    offsetMin: parseNumber(values.offsetMin) ?? original.offsetMin,
+    durationMin: parseNumber(values.durationMin) ?? original.durationMin,
+    brightnessPct: parseNumber(values.brightnessPct) ?? original.brightnessPct,
+  };
+}

@@ -1,0 +1,62 @@
+export const LIGHT_PALETTE = {
+  background: '#F5F4F0',
+  surface: '#FFFFFF',
+  surfaceVariant: '#ECEBE6',
+  onSurface: '#161A2E',
+  onSurfaceVariant: '#50566C',
+  outline: '#767B8E',
+  outlineVariant: '#DFDED8',
+  primary: '#232E6B',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#E4E7FA',
+  onPrimaryContainer: '#1A2354',
+  secondaryContainer: '#FFE9BD',
+  onSecondaryContainer: '#4D3300',
+  success: '#14633A',
+  successContainer: '#DCF2E3',
+  error: '#B0261C',
+  onError: '#FFFFFF',
+  errorContainer: '#FCE5E2',
+  panel: '#151B3D',
+  backdrop: 'rgba(12, 15, 30, 0.5)',
+};
+
+export type Palette = typeof LIGHT_PALETTE;
+
+export const DARK_PALETTE: Palette = {
+  background: '#0C0F1E',
+  surface: '#171B30',
+  surfaceVariant: '#232842',
+  onSurface: '#EEEFF7',
+  onSurfaceVariant: '#ABB0C8',
+  outline: '#7F85A0',
+  outlineVariant: '#2B3050',
+  primary: '#FFC257',
+  onPrimary: '#2B1D00',
+  primaryContainer: '#283060',
+  onPrimaryContainer: '#DDE2FF',
+  secondaryContainer: '#43320C',
+  onSecondaryContainer: '#FFE0A3',
+  success: '#7CDBA2',
+  successContainer: '#12351F',
+  error: '#FFB3AA',
+  onError: '#4A1712',
+  errorContainer: '#4A1712',
+  panel: '#1B2250',
+  backdrop: 'rgba(0, 0, 0, 0.65)',
+};
+
+/** Drawn on the night-blue panel; the same in both themes. */
+export const PANEL_COLORS = {
+  onPanel: '#FFFFFF',
+  panelCaption: '#B9C0E4',
+  panelAccent: '#FFB938',
+  onPanelAccent: '#2B1D00',
+  panelSecondSeries: '#8F9DF0',
+  panelFault: '#FF8A7A',
+  panelSuccess: '#7CDBA2',
+  panelStructure: '#DDE2FF',
+  panelGround: '#2C3675',
+  panelDaylight: '#4C579E',
+  panelTrack: 'rgba(255, 255, 255, 0.14)',
+};
