@@ -1,0 +1,41 @@
+import {del, get, keys, set} from 'idb-keyval';
+
+import type {AppServices, ShareSheet, SystemSettings} from '@api/types';
+
+import {createKeyedFileStorage} from '../fakes/keyedFileStorage';
+import type {Simulation} from '../simulation';
+
+const shareSheet: ShareSheet = {
+  shareFile: async ({fileName, mimeType, content}) => {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([content], {type: mimeType}));
+    link.download = fileName;
+    link.click();
+  },
+  // The browser's Print command turns the opened page into the PDF.
+  sharePdf: async ({html}) => {
+    window.open(URL.createObjectURL(new Blob([html], {type: 'text/html'})));
+  },
+};
+
+/** Acts as a user who fixes the problem on the settings page and returns. */
+function createSystemSettings({radio}: Simulation): SystemSettings {
+  return {
+    openPage: async () => {
+      radio.isLocationOn = true;
+      radio.setAdapterState('pending');
+      radio.setAdapterState('ready');
+    },
+  };
+}
+
+/** Stand-ins for the phone services that a browser lacks. */
+export function createBrowserServices(
+  simulation: Simulation,
+): Pick<AppServices, 'fileStorage' | 'shareSheet' | 'systemSettings'> {
+  return {
+    fileStorage: createKeyedFileStorage({get, set, keys, delete: del}),
+    shareSheet,
+    systemSettings: createSystemSettings(simulation),
+  };
+}

@@ -1,0 +1,71 @@
+import {type ReactElement, useReducer} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {PaperProvider, Switch} from 'react-native-paper';
+
+import {ActionButton} from '@lib/components/ActionButton';
+import {AppText} from '@lib/components/AppText';
+import {Row} from '@lib/components/Row';
+import {SectionHeader} from '@lib/components/SectionHeader';
+import {SurfaceCard} from '@lib/components/SurfaceCard';
+import {DARK_THEME, SPACING} from '@lib/theme';
+
+import {FAULT_SWITCHES} from '../faultSwitches';
+import type {Simulation} from '../simulation';
+
+interface SimulatorPanelProps {
+  simulation: Simulation;
+  onClose?: () => void;
+}
+
+export function SimulatorPanel({
+  simulation,
+  onClose,
+}: SimulatorPanelProps): ReactElement {
+  // The simulation is mutable, so the panel renders again after each change.
+  const [, renderAgain] = useReducer((count: number) => count + 1, 0);
+
+  return (
+    <PaperProvider theme={DARK_THEME}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Row isSpread>
+          <AppText variant="headlineSmall">Simulator</AppText>
+          {onClose && (
+            <ActionButton variant="text" label="Close" onPress={onClose} />
+          )}
+        </Row>
+        <ActionButton
+          variant="tonal"
+          label="Drop the link"
+          onPress={() =>
+            simulation.radio.lights.forEach(light => light.dropLink())
+          }
+        />
+        {Object.entries(FAULT_SWITCHES).map(([title, switches]) => (
+          <View key={title} style={styles.section}>
+            <SectionHeader title={title} />
+            <SurfaceCard contentStyle={styles.section}>
+              {Object.values(switches).map(({label, isOn, setOn}) => (
+                <Row key={label} isSpread>
+                  <AppText>{label}</AppText>
+                  <Switch
+                    accessibilityLabel={label}
+                    value={isOn(simulation)}
+                    onValueChange={value => {
+                      setOn(simulation, value);
+                      renderAgain();
+                    }}
+                  />
+                </Row>
+              ))}
+            </SurfaceCard>
+          </View>
+        ))}
+      </ScrollView>
+    </PaperProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {padding: SPACING.lg, gap: SPACING.md},
+  section: {gap: SPACING.sm},
+});

@@ -1,0 +1,1 @@
+export const DEV_PORTS = {bundler: 8081};
