@@ -1,1 +1,1 @@
-export const DEV_PORTS = {bundler: 8081};
+export const DEV_PORTS = {bundler: 8081, relay: 8082, inbox: 8083};

@@ -2,6 +2,7 @@ import {spawn} from 'node:child_process';
 import {networkInterfaces} from 'node:os';
 
 import {DEV_PORTS} from './ports';
+import {startDevServers} from './servers';
 
 function findLanAddress(): string {
   const lanInterface = Object.values(networkInterfaces())
@@ -39,10 +40,19 @@ function startBundler(): void {
   process.on('SIGTERM', () => bundler.kill());
 }
 
-console.log(`
+async function startEverything(): Promise<void> {
+  await startDevServers();
+  console.log(`
 Duskline, with simulated lights
 
   Browser preview  http://localhost:${DEV_PORTS.bundler}
   On a phone       open the development build and enter http://${findLanAddress()}:${DEV_PORTS.bundler}
+  Support inbox    http://localhost:${DEV_PORTS.inbox}
 `);
-startBundler();
+  startBundler();
+}
+
+startEverything().catch((error: Error) => {
+  console.error(`Cannot start the local servers: ${error.message}`);
+  process.exit(1);
+});

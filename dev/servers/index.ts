@@ -1,0 +1,25 @@
+import type {FastifyInstance} from 'fastify';
+
+import {parseConfig} from '../../server/src/config';
+import {createRelay} from '../../server/src/relay';
+import {DEV_PORTS} from '../ports';
+import {createInboxSite} from './inboxSite';
+import {buildRelayEnvironment, startSmtpInbox} from './smtpInbox';
+
+/** Serves the browser preview, which needs CORS, and phones on the local network. */
+async function listenForApp(
+  server: FastifyInstance,
+  port: number,
+): Promise<void> {
+  server.addHook('onRequest', async (_request, reply) => {
+    reply.raw.setHeader('access-control-allow-origin', '*');
+  });
+  await server.listen({host: '0.0.0.0', port});
+}
+
+export async function startDevServers(): Promise<void> {
+  const inbox = await startSmtpInbox();
+  const relayConfig = parseConfig(buildRelayEnvironment(inbox.port));
+  await listenForApp(await createRelay(relayConfig), DEV_PORTS.relay);
+  await createInboxSite(inbox.messages).listen({port: DEV_PORTS.inbox});
+}
