@@ -52,6 +52,13 @@ function createLightStateSwitch<Name extends keyof LightState>(
 /** By panel section, then by the name that `?scenario=` takes. */
 export const FAULT_SWITCHES: Record<string, Record<string, FaultSwitch>> = {
   Phone: {
+    offline: {
+      label: 'No internet',
+      isOn: simulation => !simulation.isOnline,
+      setOn: (simulation, isOn) => {
+        simulation.isOnline = !isOn;
+      },
+    },
     'bluetooth-off': createAdapterSwitch('Bluetooth off', 'bluetoothOff'),
     'permission-denied': createAdapterSwitch(
       'Permission denied',
@@ -121,5 +128,17 @@ export const FAULT_SWITCHES: Record<string, Record<string, FaultSwitch>> = {
       on: 11.5,
       off: 12.6,
     }),
+  },
+  Transfers: {
+    'bad-crc': createLightFaultSwitch(
+      'Log has a bad CRC',
+      'hasBadLogCrc',
+      true,
+    ),
+    'lossy-log': createLightFaultSwitch(
+      'Lose 5% of log chunks',
+      'logLossRate',
+      0.05,
+    ),
   },
 };

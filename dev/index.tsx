@@ -1,7 +1,9 @@
 import {registerRootComponent} from 'expo';
+import Constants from 'expo-constants';
 import type {ComponentType} from 'react';
 import {Platform} from 'react-native';
 
+import {openFilePart} from '@api/adapters/fileStorage';
 import {phoneServices} from '@api/adapters/phoneServices';
 import {App} from '@app';
 import {startAppRuntime} from '@store';
@@ -9,6 +11,7 @@ import type {AppRuntime} from '@store/types';
 
 import {Workbench, hasRoomForWorkbench} from './browser/Workbench';
 import {createBrowserServices} from './browser/browserServices';
+import {createNetworkServices} from './networkServices';
 import {PhonePanel} from './panel/PhonePanel';
 import {createSimulation} from './scenarios';
 import type {Simulation} from './simulation';
@@ -24,6 +27,10 @@ function createPhoneRoot(): ComponentType {
   const simulation = createSimulation(process.env.EXPO_PUBLIC_SCENARIO);
   const runtime = startAppRuntime({
     ...phoneServices,
+    ...createNetworkServices(simulation, {
+      hostname: new URL(`http://${Constants.expoConfig?.hostUri}`).hostname,
+      openFilePart,
+    }),
     lightTransport: simulation.radio,
   });
   return function PhoneRoot() {

@@ -41,7 +41,7 @@ export function createSimulation(scenario = 'default'): Simulation {
       rssi: -45,
     }),
   );
-  const simulation: Simulation = {radio};
+  const simulation: Simulation = {radio, isOnline: true};
 
   const switches = new Map(
     Object.values(FAULT_SWITCHES).flatMap(section => Object.entries(section)),

@@ -3,6 +3,7 @@ import {del, get, keys, set} from 'idb-keyval';
 import type {AppServices, ShareSheet, SystemSettings} from '@api/types';
 
 import {createKeyedFileStorage} from '../fakes/keyedFileStorage';
+import {createNetworkServices} from '../networkServices';
 import type {Simulation} from '../simulation';
 
 const shareSheet: ShareSheet = {
@@ -32,9 +33,15 @@ function createSystemSettings({radio}: Simulation): SystemSettings {
 /** Stand-ins for the phone services that a browser lacks. */
 export function createBrowserServices(
   simulation: Simulation,
-): Pick<AppServices, 'fileStorage' | 'shareSheet' | 'systemSettings'> {
+): ReturnType<typeof createNetworkServices> &
+  Pick<AppServices, 'fileStorage' | 'shareSheet' | 'systemSettings'> {
+  const fileStorage = createKeyedFileStorage({get, set, keys, delete: del});
   return {
-    fileStorage: createKeyedFileStorage({get, set, keys, delete: del}),
+    ...createNetworkServices(simulation, {
+      hostname: window.location.hostname,
+      openFilePart: async path => new Blob([await fileStorage.readFile(path)]),
+    }),
+    fileStorage,
     shareSheet,
     systemSettings: createSystemSettings(simulation),
   };

@@ -10,6 +10,7 @@ import type {
   SharedFile,
 } from '@api/types';
 
+import {FakeLogMailer} from './FakeLogMailer';
 import {createKeyedFileStorage} from './keyedFileStorage';
 
 /** In-memory phone services for tests and benchmarks. It runs in Node only. */
@@ -26,6 +27,7 @@ export class FakePhone {
   private readonly foregroundEmitter = createEmitter<boolean>();
 
   readonly services = {
+    logMailer: new FakeLogMailer(),
     keyValueStorage: this.createKeyValueStorage(),
     fileStorage: this.createFileStorage(),
     cryptoProvider: {

@@ -1,6 +1,7 @@
 import {randomLcg} from 'd3-random';
 
 import type {LightFaults} from './faults';
+import {type LogOptions, generateLog} from './logGenerator';
 import {
   type SimulatedModel,
   type WireSettings,
@@ -35,6 +36,10 @@ export interface LightState {
 export type LightOptions = Pick<LightState, 'model' | 'serial'> &
   Partial<LightState>;
 
+export function createLogSource(options: LogOptions): () => Uint8Array {
+  return () => new TextEncoder().encode(generateLog(options));
+}
+
 export function createLightState(options: LightOptions): LightState {
   return {
     peripheralId: `peripheral-${options.serial}`,
@@ -47,7 +52,7 @@ export function createLightState(options: LightOptions): LightState {
     settings: createFactorySettings(options.model),
     clockOffsetSec: 0,
     utcOffsetMin: 0 - new Date().getTimezoneOffset(),
-    createLog: () => new Uint8Array(),
+    createLog: createLogSource({seed: Number(options.serial)}),
     faults: {},
     getRandom: randomLcg(Number(options.serial)),
     receivedCommands: [],

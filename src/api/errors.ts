@@ -61,6 +61,16 @@ export class AppError extends Error {
   }
 }
 
+export class RelayRefusalError extends AppError {
+  /** The relay's explanation for the user. */
+  readonly relayText: string | null;
+
+  constructor(status: number, relayText: string | null) {
+    super('relayRefused', `Relay refused the log: status=${status}`);
+    this.relayText = relayText;
+  }
+}
+
 export function getErrorCode(error: unknown): ErrorCode {
   return error instanceof AppError ? error.code : 'unknown';
 }

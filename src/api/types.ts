@@ -1,3 +1,5 @@
+import type {LogFile} from '@domain/logFile';
+
 // Every asynchronous service method rejects with an AppError.
 
 export type Unsubscribe = () => void;
@@ -138,8 +140,27 @@ export interface Haptics {
   playFeedback(kind: 'success' | 'error'): void;
 }
 
+export interface Progress {
+  completedBytes: number;
+  totalBytes: number;
+}
+
+export type ProgressListener = (progress: Progress) => void;
+
+export interface TransferOptions {
+  signal: AbortSignal;
+  onProgress: ProgressListener;
+}
+
+export interface LogMailer {
+  /** Resolves only when the relay confirms that the mail was accepted. */
+  sendLog(log: LogFile, replyTo: string): Promise<void>;
+}
+
 export interface AppServices {
   lightTransport: LightTransport;
+  /** Null if the build has no relay address. */
+  logMailer: LogMailer | null;
   keyValueStorage: KeyValueStorage;
   fileStorage: FileStorage;
   cryptoProvider: CryptoProvider;

@@ -13,6 +13,7 @@ import {type AppTheme, useAppTheme} from '@lib/theme';
 import {DrawerMenu} from './drawer';
 import {AboutScreen} from './screens/about';
 import {ConnectingScreen} from './screens/connecting';
+import {LogsScreen} from './screens/logs';
 import {MotionScreen} from './screens/motion';
 import {OverviewScreen} from './screens/overview';
 import {ProfileScreen} from './screens/profile';
@@ -46,6 +47,7 @@ function DrawerNavigator(): ReactElement {
       }}>
       <Drawer.Screen name="Scan" component={ScanScreen} />
       <Drawer.Screen name="SavedLights" component={SavedLightsScreen} />
+      <Drawer.Screen name="Logs" component={LogsScreen} />
       <Drawer.Screen name="About" component={AboutScreen} />
       {lightId && (
         <Drawer.Screen
@@ -91,6 +93,7 @@ export function AppNavigator(): ReactElement {
             <Stack.Screen name="Segment" component={SegmentScreen} />
             <Stack.Screen name="Motion" component={MotionScreen} />
             <Stack.Screen name="Thresholds" component={ThresholdsScreen} />
+            <Stack.Screen name="LightLogs" component={LogsScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -15,6 +15,7 @@ export type DrawerRoutes = {
   Scan: {filterLightId?: string} | undefined;
   Overview: LightParams;
   SavedLights: undefined;
+  Logs: undefined;
   About: undefined;
 };
 
@@ -26,6 +27,7 @@ export type StackRoutes = {
   Segment: LightParams & {segmentIndex: number};
   Motion: LightParams;
   Thresholds: LightParams;
+  LightLogs: undefined;
 };
 
 export type StackRouteProps<Name extends keyof StackRoutes> =

@@ -4,9 +4,17 @@ import {app} from './en/app';
 import {common} from './en/common';
 import {errors} from './en/errors';
 import {lights} from './en/lights';
+import {logs} from './en/logs';
 import {settings} from './en/settings';
 
-const translation = {...app, ...common, ...lights, ...settings, errors};
+const translation = {
+  ...app,
+  ...common,
+  ...lights,
+  ...logs,
+  ...settings,
+  errors,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -2,6 +2,7 @@ import {QueryClient} from '@tanstack/react-query';
 import {immer} from 'zustand/middleware/immer';
 import {createStore} from 'zustand/vanilla';
 
+import {createEmitter} from '@api/async/emitter';
 import {createLinkOpener} from '@api/light/openLink';
 import {createScanController} from '@api/light/scanController';
 import {createSessionManager} from '@api/light/sessionManager';
@@ -11,11 +12,15 @@ import type {AppServices} from '@api/types';
 import {createEmptyPersistedState} from './persistence/persistedState';
 import {createConnectionSlice} from './slices/connectionSlice';
 import {createDraftsSlice} from './slices/draftsSlice';
+import {createLogDownloadSlice} from './slices/logDownloadSlice';
+import {createLogSendingSlice} from './slices/logSendingSlice';
+import {createLogsSlice} from './slices/logsSlice';
 import {createSavedLightsSlice} from './slices/savedLightsSlice';
 import {createScanSlice} from './slices/scanSlice';
 import {createSettingsSlice} from './slices/settingsSlice';
 import {createSnackbarSlice} from './slices/snackbarSlice';
 import {createStorageSlice} from './slices/storageSlice';
+import {createTransferSlice} from './slices/transferSlice';
 import type {
   AppRuntime,
   AppState,
@@ -47,11 +52,21 @@ export function startAppRuntime(services: AppServices): AppRuntime {
   const dependencies = createDependencies(services);
   const store = createStore<AppState>()(
     immer((set, get, {subscribe}) => {
-      const context: SliceContext = {...dependencies, set, get, subscribe};
+      const context: SliceContext = {
+        ...dependencies,
+        set,
+        get,
+        subscribe,
+        storageLoaded: createEmitter(),
+      };
       return {
         ...createEmptyPersistedState(),
         ...createConnectionSlice(context),
         ...createDraftsSlice(context),
+        ...createLogDownloadSlice(context),
+        ...createLogSendingSlice(context),
+        ...createLogsSlice(context),
+        ...createTransferSlice(context),
         ...createSavedLightsSlice(context),
         ...createScanSlice(context),
         ...createSettingsSlice(context),

@@ -2,6 +2,7 @@ import type {QueryClient} from '@tanstack/react-query';
 import type {Draft} from 'immer';
 import type {StoreApi} from 'zustand';
 
+import type {Emitter} from '@api/async/emitter';
 import type {ScanController} from '@api/light/scanController';
 import type {SessionManager} from '@api/light/sessionManager';
 import type {SightingRegistry} from '@api/light/sightingRegistry';
@@ -10,15 +11,23 @@ import type {AppServices} from '@api/types';
 import type {PersistedState} from './persistence/persistedState';
 import type {ConnectionSlice} from './slices/connectionSlice';
 import type {DraftsSlice} from './slices/draftsSlice';
+import type {LogDownloadSlice} from './slices/logDownloadSlice';
+import type {LogSendingSlice} from './slices/logSendingSlice';
+import type {LogsSlice} from './slices/logsSlice';
 import type {SavedLightsSlice} from './slices/savedLightsSlice';
 import type {ScanSlice} from './slices/scanSlice';
 import type {SettingsSlice} from './slices/settingsSlice';
 import type {SnackbarSlice} from './slices/snackbarSlice';
 import type {StorageSlice} from './slices/storageSlice';
+import type {TransferSlice} from './slices/transferSlice';
 
 export type AppState = PersistedState &
   ConnectionSlice &
   DraftsSlice &
+  LogDownloadSlice &
+  LogSendingSlice &
+  LogsSlice &
+  TransferSlice &
   SavedLightsSlice &
   ScanSlice &
   SettingsSlice &
@@ -37,6 +46,8 @@ export interface SliceContext extends StoreDependencies {
   set: (update: Partial<AppState> | ((state: Draft<AppState>) => void)) => void;
   get: () => AppState;
   subscribe: StoreApi<AppState>['subscribe'];
+  /** Emits once, so that slices can repair what an ended process left behind. */
+  storageLoaded: Emitter<void>;
 }
 
 export interface AppRuntime extends StoreDependencies {

@@ -1,5 +1,6 @@
 import {screen, within} from '@testing-library/react-native';
 
+import {startApp} from '../helpers/TestApp';
 import {
   enterText,
   findText,
@@ -100,6 +101,36 @@ describe('acceptance checks', () => {
     await pressButton('Apply');
     await findText(SUCCESS_TOAST);
     expect(app.light.state.settings.ambient).toEqual({onLux: 20, offLux: 25});
+  });
+
+  it('7. discards a log with a bad CRC and offers Retry', async () => {
+    const app = await renderConnectedApp('bad-crc');
+    await pressButton(/^Logs, /);
+
+    await pressButton('Download log');
+    await findText(/The log was damaged on the way/);
+
+    expect(getButton('Retry')).toBeOnTheScreen();
+    expect(app.phone.files.size).toBe(0);
+  });
+
+  it('8. fails to send offline and resends online', async () => {
+    const app = await startApp();
+    const {logMailer} = app.phone.services;
+    await app.saveLogs(1);
+    logMailer.outcome = 'offline';
+    await renderApp(app);
+    await openDrawerPage('Logs');
+
+    await pressButton('Send to support');
+    await enterText('Your e-mail', 'installer@example.com');
+    await pressButton('Send');
+    await findText('No connection, try later');
+    expect(screen.getByText('Failed')).toBeOnTheScreen();
+
+    logMailer.outcome = 'succeed';
+    await pressButton('Resend');
+    expect(await findText('Sent')).toBeOnTheScreen();
   });
 
   it('11. renames and then deletes a saved light', async () => {

@@ -54,6 +54,12 @@ export class AppPage {
     await this.pressButton('Save');
   }
 
+  async downloadLog() {
+    await this.pressButton('Download log');
+    await this.waitForText('Downloading log');
+    await this.waitForText('Performance log');
+  }
+
   /** Assigns `changes` to the state of every simulated light. */
   async updateLights(changes) {
     await this.page.evaluate(values => {

@@ -3,6 +3,7 @@ import type {AppRuntime} from '@store/types';
 
 import {FakePhone} from '../../dev/fakes/FakePhone';
 import {createSimulation} from '../../dev/scenarios';
+import {buildLight, encodeText} from './builders';
 import {createKillableServices} from './killableServices';
 import {advanceTime, runToCompletion, waitUntil} from './virtualTime';
 
@@ -36,8 +37,12 @@ export class TestApp {
   }
 
   async start() {
-    const {keyValueStorage, fileStorage} = this.phone.services;
-    this.process = createKillableServices({keyValueStorage, fileStorage});
+    const {keyValueStorage, fileStorage, logMailer} = this.phone.services;
+    this.process = createKillableServices({
+      keyValueStorage,
+      fileStorage,
+      logMailer,
+    });
     this.runtime = startAppRuntime({
       ...this.phone.services,
       ...this.process.services,
@@ -55,6 +60,15 @@ export class TestApp {
     await advanceTime(0);
     this.phone.keepAwakeLockCount = 0;
     return this.start();
+  }
+
+  /** Saves logs one second apart, and returns all logs, oldest first. */
+  async saveLogs(logCount: number, text = 'log') {
+    for (let index = 0; index < logCount; index += 1) {
+      await this.state.saveLog(buildLight(), encodeText(text));
+      await advanceTime(1000);
+    }
+    return Object.values(this.state.logs);
   }
 
   /** Connects, and waits for the first read of the settings. */

@@ -1,10 +1,18 @@
 import {Directory, File, Paths} from 'expo-file-system';
 
-import {wrapErrors} from '../errors';
+import {AppError, wrapErrors} from '../errors';
 import type {FileStorage} from '../types';
 
 export function getStoredFile(path: string): File {
   return new File(Paths.document, path);
+}
+
+export async function openFilePart(path: string): Promise<Blob> {
+  const file = getStoredFile(path);
+  if (!file.exists) {
+    throw new AppError('storageReadFailed', `No such file: path=${path}`);
+  }
+  return file;
 }
 
 export function createParentDirectory(file: File): void {

@@ -18,3 +18,6 @@ export type NotifyChannel = (typeof NOTIFY_CHANNELS)[number];
 
 /** The largest MTU that a light accepts. */
 export const MAX_MTU = 247;
+
+/** Log and firmware chunks start with their index as a big-endian uint16. */
+export const CHUNK_HEADER_BYTES = 2;

@@ -31,6 +31,7 @@ const DESTINATIONS: Destination[] = [
     labelKey: 'savedLights.title',
     icon: 'bookmark-multiple-outline',
   },
+  {routeName: 'Logs', labelKey: 'logs.title', icon: 'chart-box-outline'},
   {routeName: 'About', labelKey: 'about.title', icon: 'information-outline'},
 ];
 

@@ -18,6 +18,8 @@ export const common = {
     dbm: '{{value}} dBm',
     hours: '{{value}} h',
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
+    bytes: '{{value}} B',
+    kilobytes: '{{value}} kB',
     lux: '{{value}} lux',
     luxSymbol: 'lux',
     minutes: '{{value}} min',

@@ -62,6 +62,10 @@ export const lights = {
     reconnectingTitle: 'Reconnecting to the light',
     reconnectingMessage:
       'Attempt {{attempt}} of {{attemptCount}}. Your edits are kept.',
+    stopTransferTitle: 'Stop the transfer?',
+    stopTransferMessage:
+      'Disconnecting ends it. The light keeps working, and you can start again later.',
+    keepGoing: 'Keep going',
     lost: 'Connection to {{name}} was lost',
   },
   overview: {
@@ -104,6 +108,8 @@ export const lights = {
     renameTitle: 'Rename light',
     nickname: 'Nickname',
     site: 'Site',
+    deleteLogs_one: 'Also delete its log',
+    deleteLogs_other: 'Also delete its {{count}} logs',
     deleteTitle: 'Delete {{name}}?',
     deleteMessage:
       'This removes it from this phone. The light itself keeps its settings.',

@@ -15,7 +15,7 @@ export function SnackbarHost(): ReactElement | null {
   const snackbar = useAppStore(state => state.snackbar);
   const bottomBarHeight = useAppStore(state => state.bottomBarHeight);
   const hideSnackbar = useAppStore(state => state.hideSnackbar);
-  const text = snackbar && t(snackbar.textKey, {replace: snackbar.values});
+  const text = snackbar && t(snackbar.textKey, {...snackbar.values});
   useAnnouncement(text);
 
   if (!snackbar) {

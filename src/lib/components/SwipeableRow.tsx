@@ -13,11 +13,13 @@ const DELETE_THRESHOLD = 88;
 interface SwipeableRowProps {
   /** The row must also offer a button that does the same. */
   onDelete: () => void;
+  isDisabled?: boolean;
   children: ReactNode;
 }
 
 export function SwipeableRow({
   onDelete,
+  isDisabled,
   children,
 }: SwipeableRowProps): ReactElement {
   const styles = useStyles();
@@ -25,6 +27,7 @@ export function SwipeableRow({
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
+      enabled={!isDisabled}
       overshootRight={false}
       rightThreshold={DELETE_THRESHOLD}
       onSwipeableOpen={() => {

@@ -1,3 +1,4 @@
+import {format} from 'd3-format';
 import type {TFunction} from 'i18next';
 
 /** Uses the typographic minus sign. */
@@ -23,4 +24,13 @@ export function formatMinutes(t: TFunction, totalMinutes: number): string {
   return minutes === 0
     ? t('units.hours', {value: hours})
     : t('units.hoursAndMinutes', {hours, minutes});
+}
+
+/** Groups thousands with commas. */
+export const formatCount = format(',d');
+
+export function formatFileSize(t: TFunction, sizeBytes: number): string {
+  return sizeBytes < 1000
+    ? t('units.bytes', {value: sizeBytes})
+    : t('units.kilobytes', {value: formatCount(sizeBytes / 1000)});
 }

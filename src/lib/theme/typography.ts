@@ -48,7 +48,7 @@ export const TYPE_SCALE = {
   labelSmall: createTypeStyle('semiBold', 12, 16),
   readoutLarge: createTypeStyle('mono', 48, 58),
   // Nested in readoutLarge; Android applies a nested line height to the line.
-  readoutUnit: createTypeStyle('mono', 20, 58),
+  readoutUnit: createTypeStyle('semiBold', 20, 58),
   readoutMedium: createTypeStyle('mono', 20, 26),
   readoutSmall: createTypeStyle('mono', 12, 16),
 };

@@ -1,12 +1,15 @@
-import type {z} from 'zod';
+import {z} from 'zod';
 
 import {lightDraftsSchema} from '@domain/drafts';
 import {lightSchema} from '@domain/light';
+import {logFileSchema} from '@domain/logFile';
 
 /** Each record of these collections is stored under a key of its own. */
 export const RECORD_SCHEMAS = {
   savedLights: lightSchema,
   drafts: lightDraftsSchema,
+  logs: logFileSchema,
+  preferences: z.string(),
 };
 
 export type CollectionName = keyof typeof RECORD_SCHEMAS;
@@ -21,5 +24,5 @@ export type PersistedState = {
 export const COLLECTION_NAMES = Object.keys(RECORD_SCHEMAS) as CollectionName[];
 
 export function createEmptyPersistedState(): PersistedState {
-  return {savedLights: {}, drafts: {}};
+  return {savedLights: {}, drafts: {}, logs: {}, preferences: {}};
 }

@@ -21,7 +21,7 @@ export interface ConnectionSlice {
   /** Closes any other session. The light's cached values end with this one. */
   createSession(lightId: string): LightSession;
   connectLight(lightId: string): Promise<void>;
-  /** Also cancels a pending `connectLight`. */
+  /** Also cancels a transfer or a pending `connectLight`. */
   disconnectLight(): void;
   blinkLight(lightId: string): Promise<void>;
 }
@@ -74,6 +74,7 @@ export function createConnectionSlice({
     connection: null,
     telemetry: null,
     createSession: lightId => {
+      get().disconnectLight();
       const session = sessions.createSession(lightId);
       session.watchState(({status}) => {
         if (status === 'closed') {
@@ -87,7 +88,10 @@ export function createConnectionSlice({
       session.watchState(state => handleSessionState(lightId, state));
       await session.open();
     },
-    disconnectLight: () => sessions.closeSession(),
+    disconnectLight: () => {
+      get().cancelTransfer();
+      sessions.closeSession();
+    },
     blinkLight: async lightId => {
       const client = await sessions.getSession(lightId).waitForClient();
       await client.sendCommand(IDENTIFY);

@@ -16,7 +16,8 @@ export interface SnackbarSlice {
   snackbar: (SnackbarMessage & {id: number}) | null;
   /** Height of the visible bottom bar, which the snackbar must not cover. */
   bottomBarHeight: number;
-  showSnackbar(message: SnackbarMessage): void;
+  /** Replaces the current message, and returns the id of the new one. */
+  showSnackbar(message: SnackbarMessage): number;
   showSuccess(message: SnackbarMessage): void;
   showError(errorCode: ErrorCode): void;
   hideSnackbar(id: number): void;
@@ -35,6 +36,7 @@ export function createSnackbarSlice({
     showSnackbar: message => {
       messageCount += 1;
       set({snackbar: {...message, id: messageCount}});
+      return messageCount;
     },
     showSuccess: message => {
       haptics.playFeedback('success');

@@ -10,6 +10,8 @@ export interface StorageSlice {
   storageStatus: 'loading' | 'ready' | 'loadFailed';
   /** True while changes exist only in memory because a write failed. */
   hasUnsavedChanges: boolean;
+  /** The key and stored text of each record that did not parse. */
+  unreadableRecords: string[];
   loadStorage(): Promise<void>;
   /**
    * Resolves with whether every change so far is stored. Changes are written
@@ -22,6 +24,7 @@ export function createStorageSlice({
   set,
   get,
   subscribe,
+  storageLoaded,
   services: {keyValueStorage},
 }: SliceContext): StorageSlice {
   let writer: RecordWriter | null = null;
@@ -35,17 +38,24 @@ export function createStorageSlice({
   return {
     storageStatus: 'loading',
     hasUnsavedChanges: false,
+    unreadableRecords: [],
     loadStorage: async () => {
       set({storageStatus: 'loading'});
       try {
         const {persistedState, unreadableValues} =
           await loadRecords(keyValueStorage);
-        set(persistedState);
+        set({
+          ...persistedState,
+          unreadableRecords: [...unreadableValues].map(entry =>
+            entry.join(' '),
+          ),
+        });
         writer = createRecordWriter(keyValueStorage, unreadableValues);
       } catch {
         set({storageStatus: 'loadFailed'});
         return;
       }
+      storageLoaded.emit();
       set({storageStatus: 'ready'});
     },
     flushStorage: async () => {

@@ -10,7 +10,9 @@ import {useReportedAction} from '@lib/hooks/useReportedAction';
 import {SPACING} from '@lib/theme';
 
 import type {DrawerRouteProps} from '../../types';
+import {DisconnectButton} from './components/DisconnectButton';
 import {LightReadings} from './components/LightReadings';
+import {LogsTile} from './components/LogsTile';
 import {OverviewHeader} from './components/OverviewHeader';
 import {ClockNotice, ReadFailureNotice} from './components/OverviewNotices';
 import {ProfileTile} from './components/ProfileTile';
@@ -23,7 +25,6 @@ export function OverviewScreen({
   const {lightId} = route.params;
   const light = useAppStore(state => state.savedLights[lightId]);
   const blinkLight = useAppStore(state => state.blinkLight);
-  const disconnectLight = useAppStore(state => state.disconnectLight);
   const isLinkUp = useIsLinkUp(lightId);
   const blink = useReportedAction(blinkLight, 'overview.blinking');
 
@@ -41,6 +42,7 @@ export function OverviewScreen({
         <View style={styles.tiles}>
           <MotionTile lightId={lightId} />
           <ThresholdsTile lightId={lightId} />
+          <LogsTile lightId={lightId} />
         </View>
       </ScreenScrollView>
       <BottomBar>
@@ -52,12 +54,7 @@ export function OverviewScreen({
           isBusy={blink.isPending}
           onPress={() => blink.mutate(lightId)}
         />
-        <BarButton
-          variant="outlined"
-          icon="bluetooth-off"
-          label={t('overview.disconnect')}
-          onPress={disconnectLight}
-        />
+        <DisconnectButton />
       </BottomBar>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {type ReactElement, useCallback} from 'react';
+import {type ReactElement, useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {isRadioProblem} from '@api/light/scanController';
@@ -7,6 +7,7 @@ import {type LightIdentity, formatLightName} from '@domain/light';
 import {IconAction} from '@lib/components/IconAction';
 import {NoticeBanner} from '@lib/components/NoticeBanner';
 import {PinnedContent, Screen} from '@lib/components/Screen';
+import {StopTransferDialog} from '@lib/components/StopTransferDialog';
 import {useAppStore} from '@lib/hooks/useAppStore';
 import {selectConnectedLight} from '@store/selectors';
 
@@ -27,18 +28,31 @@ export function ScanScreen({
   const connectedLight = useAppStore(selectConnectedLight);
   const radioStatus = useAppStore(state => state.radioStatus);
   const watchNearbyLights = useAppStore(state => state.watchNearbyLights);
+  const hasActiveTransfer = useAppStore(state => state.activeTransfer !== null);
+  const [lightToConfirm, setLightToConfirm] = useState<LightIdentity | null>(
+    null,
+  );
   useFocusEffect(watchNearbyLights);
 
-  const openLight = useCallback(
+  const connectLight = useCallback(
     ({id, model, serial}: LightIdentity) => {
-      if (id === connectedLight?.id) {
-        navigation.navigate('Overview', {lightId: id});
-      } else {
-        navigation.navigate('Connecting', {light: {id, model, serial}});
-      }
+      navigation.navigate('Connecting', {light: {id, model, serial}});
       navigation.setParams({filterLightId: undefined});
     },
-    [navigation, connectedLight?.id],
+    [navigation],
+  );
+
+  const openLight = useCallback(
+    (light: LightIdentity) => {
+      if (light.id === connectedLight?.id) {
+        navigation.navigate('Overview', {lightId: light.id});
+      } else if (hasActiveTransfer) {
+        setLightToConfirm(light);
+      } else {
+        connectLight(light);
+      }
+    },
+    [navigation, connectedLight?.id, hasActiveTransfer, connectLight],
   );
 
   return (
@@ -82,6 +96,12 @@ export function ScanScreen({
         <RadioNotice problem={radioStatus} />
       ) : (
         <NearbyLightList filterLight={filterLight} onSelect={openLight} />
+      )}
+      {lightToConfirm && (
+        <StopTransferDialog
+          onConfirm={() => connectLight(lightToConfirm)}
+          onClose={() => setLightToConfirm(null)}
+        />
       )}
     </Screen>
   );

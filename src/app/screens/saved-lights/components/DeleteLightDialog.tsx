@@ -1,8 +1,9 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {type Light, formatLightName} from '@domain/light';
 import {AppDialog} from '@lib/components/AppDialog';
+import {CheckboxCard} from '@lib/components/CheckboxCard';
 import {useAppStore} from '@lib/hooks/useAppStore';
 
 interface DeleteLightDialogProps {
@@ -19,6 +20,12 @@ export function DeleteLightDialog({
   const isConnected = useAppStore(
     state => state.connection?.lightId === light.id,
   );
+  const deleteLogsOfLight = useAppStore(state => state.deleteLogsOfLight);
+  const logCount = useAppStore(
+    state =>
+      Object.values(state.logs).filter(log => log.lightId === light.id).length,
+  );
+  const [shouldDeleteLogs, setShouldDeleteLogs] = useState(false);
 
   return (
     <AppDialog
@@ -33,8 +40,18 @@ export function DeleteLightDialog({
       onCancel={onClose}
       onConfirm={() => {
         deleteLight(light.id);
+        if (shouldDeleteLogs) {
+          deleteLogsOfLight(light.id);
+        }
         onClose();
-      }}
-    />
+      }}>
+      {logCount > 0 && (
+        <CheckboxCard
+          label={t('savedLights.deleteLogs', {count: logCount})}
+          isChecked={shouldDeleteLogs}
+          onChange={setShouldDeleteLogs}
+        />
+      )}
+    </AppDialog>
   );
 }

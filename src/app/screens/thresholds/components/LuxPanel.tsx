@@ -7,6 +7,7 @@ import {Path, Rect, Svg} from 'react-native-svg';
 import type {DraftValues} from '@domain/drafts';
 import {AppText} from '@lib/components/AppText';
 import {ChartLabel} from '@lib/components/ChartLabel';
+import {LargeReadout} from '@lib/components/LargeReadout';
 import {Row} from '@lib/components/Row';
 import {StatusChip} from '@lib/components/StatusChip';
 import {SurfaceCard} from '@lib/components/SurfaceCard';
@@ -63,12 +64,10 @@ export function LuxPanel({lux, thresholds}: LuxPanelProps): ReactElement {
           />
         )}
       </Row>
-      <AppText variant="readoutLarge" color="onPanel">
-        {lux ?? t('common.noValue')}
-        <AppText variant="readoutUnit" color="panelCaption">
-          {` ${t('units.luxSymbol')}`}
-        </AppText>
-      </AppText>
+      <LargeReadout
+        value={lux ?? t('common.noValue')}
+        unit={t('units.luxSymbol')}
+      />
       <View aria-hidden onLayout={onLayout}>
         <Svg width={width} height={HEIGHT}>
           {lux !== null && (

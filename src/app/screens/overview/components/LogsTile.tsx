@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {needsSending} from '@domain/logFile';
+import {useAppStore} from '@lib/hooks/useAppStore';
+
+import {useStackNavigation} from '../../../useStackNavigation';
+import {OverviewTile} from './OverviewTile';
+
+export function LogsTile({lightId}: {lightId: string}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const allLogs = useAppStore(state => state.logs);
+  const logs = Object.values(allLogs).filter(log => log.lightId === lightId);
+  const counts = {
+    logCount: logs.length,
+    unsentCount: logs.filter(needsSending).length,
+  };
+  const summary =
+    counts.unsentCount > 0
+      ? t('logs.tileUnsent', counts)
+      : t('logs.tileSaved', counts);
+
+  return (
+    <OverviewTile
+      icon="chart-box-outline"
+      title={t('logs.title')}
+      detail={logs.length > 0 ? summary : t('logs.tileEmpty')}
+      onPress={() => navigation.navigate('LightLogs')}
+    />
+  );
+}

@@ -1,0 +1,111 @@
+import {type Light, formatLightName} from '@domain/light';
+import {type LogFile, findLogToReplace} from '@domain/logFile';
+
+import {createFileDirectory} from '../fileDirectory';
+import type {SliceContext} from '../types';
+
+const LOG_DIRECTORY = 'logs';
+
+export interface LogsSlice {
+  /** At the cap, deletes the oldest log once the new one is stored. */
+  saveLog(light: Light, content: Uint8Array): Promise<void>;
+  setLogNote(logId: string, note: string): void;
+  /** Offers Undo in a snackbar. A log that is being sent is not deleted. */
+  deleteLog(logId: string): void;
+  deleteLogsOfLight(lightId: string): void;
+}
+
+export function createLogsSlice(context: SliceContext): LogsSlice {
+  const {set, get, subscribe, storageLoaded} = context;
+  const {fileStorage, cryptoProvider} = context.services;
+  /** The file of this log stays while its snackbar offers Undo. */
+  let undoableDeletion: {log: LogFile; snackbarId: number} | null = null;
+  const directory = createFileDirectory(context, LOG_DIRECTORY, () => [
+    ...Object.values(get().logs).map(({path}) => path),
+    undoableDeletion?.log.path,
+  ]);
+
+  storageLoaded.subscribe(directory.deleteUnreferencedFiles);
+
+  subscribe(({snackbar}) => {
+    if (undoableDeletion && snackbar?.id !== undoableDeletion.snackbarId) {
+      undoableDeletion = null;
+      void directory.deleteUnreferencedFiles();
+    }
+  });
+
+  function addRecord(log: LogFile): void {
+    set(state => {
+      state.logs[log.id] = log;
+    });
+  }
+
+  function removeRecord({id}: LogFile): void {
+    set(state => {
+      delete state.logs[id];
+    });
+    void directory.deleteUnreferencedFiles();
+  }
+
+  function createRecord(light: Light, sizeBytes: number): LogFile {
+    const id = cryptoProvider.createUuid();
+    return {
+      id,
+      lightId: light.id,
+      createdAt: new Date().toISOString(),
+      sizeBytes,
+      path: `${LOG_DIRECTORY}/${id}.csv`,
+      note: '',
+      sendState: 'unsent',
+      sentAt: null,
+      errorCode: null,
+      error: null,
+      lightName: formatLightName(light),
+      firmwareVersion: light.firmwareVersion,
+      settings: light.lastKnownSettings,
+    };
+  }
+
+  return {
+    saveLog: async (light, content) => {
+      // The new log takes the slot that an Undo would need.
+      if (undoableDeletion) {
+        get().hideSnackbar(undoableDeletion.snackbarId);
+      }
+      const replacedLog = findLogToReplace(get().logs);
+      const log = createRecord(light, content.length);
+      await directory.addFile({
+        path: log.path,
+        writeTo: path => fileStorage.writeFile(path, content),
+        addRecord: () => addRecord(log),
+        revertRecord: () => removeRecord(log),
+      });
+      if (replacedLog) {
+        removeRecord(replacedLog);
+      }
+    },
+    setLogNote: (logId, note) =>
+      set(state => {
+        const log = state.logs[logId];
+        if (log) {
+          log.note = note;
+        }
+      }),
+    deleteLog: logId => {
+      const log = get().logs[logId];
+      if (!log || log.sendState === 'sending') {
+        return;
+      }
+      const snackbarId = get().showSnackbar({
+        textKey: 'logs.deleted',
+        action: {labelKey: 'common.undo', onPress: () => addRecord(log)},
+      });
+      undoableDeletion = {log, snackbarId};
+      removeRecord(log);
+    },
+    deleteLogsOfLight: lightId =>
+      Object.values(get().logs)
+        .filter(log => log.lightId === lightId)
+        .forEach(removeRecord),
+  };
+}
