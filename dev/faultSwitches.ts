@@ -1,6 +1,6 @@
 import type {AdapterState} from '@api/types';
 
-import type {Simulation} from './simulation';
+import type {Simulation, UpdateServerFault} from './simulation';
 import type {LightFaults} from './simulator/faults';
 import type {LightState} from './simulator/lightState';
 
@@ -15,6 +15,19 @@ function createAdapterSwitch(label: string, state: AdapterState): FaultSwitch {
     label,
     isOn: ({radio}) => radio.adapterState === state,
     setOn: ({radio}, isOn) => radio.setAdapterState(isOn ? state : 'ready'),
+  };
+}
+
+function createServerSwitch(
+  label: string,
+  fault: UpdateServerFault,
+): FaultSwitch {
+  return {
+    label,
+    isOn: simulation => simulation.updateServerFault === fault,
+    setOn: (simulation, isOn) => {
+      simulation.updateServerFault = isOn ? fault : null;
+    },
   };
 }
 
@@ -140,5 +153,31 @@ export const FAULT_SWITCHES: Record<string, Record<string, FaultSwitch>> = {
       'logLossRate',
       0.05,
     ),
+
+    'transfer-drop': createLightFaultSwitch(
+      'Next update drops at 40%',
+      'transferDropFraction',
+      0.4,
+    ),
+    'slow-reboot': createLightFaultSwitch(
+      'Reboot takes 45 s',
+      'rebootDurationMs',
+      45_000,
+    ),
+    'old-image': createLightFaultSwitch(
+      'Boots the old image',
+      'bootsOldImage',
+      true,
+    ),
+    'settings-reset': createLightFaultSwitch(
+      'Update resets the settings',
+      'resetsSettingsOnUpdate',
+      true,
+    ),
+  },
+  'Update server': {
+    'server-error': createServerSwitch('Answers 500', 'error'),
+    'server-hang': createServerSwitch('Hangs', 'hang'),
+    'corrupt-image': createServerSwitch('Corrupts images', 'corrupt'),
   },
 };

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import type {ComponentType} from 'react';
 import {Platform} from 'react-native';
 
+import {downloadFile} from '@api/adapters/fileDownload';
 import {openFilePart} from '@api/adapters/fileStorage';
 import {phoneServices} from '@api/adapters/phoneServices';
 import {App} from '@app';
@@ -30,6 +31,7 @@ function createPhoneRoot(): ComponentType {
     ...createNetworkServices(simulation, {
       hostname: new URL(`http://${Constants.expoConfig?.hostUri}`).hostname,
       openFilePart,
+      downloadFile,
     }),
     lightTransport: simulation.radio,
   });

@@ -1,1 +1,6 @@
-export const DEV_PORTS = {bundler: 8081, relay: 8082, inbox: 8083};
+export const DEV_PORTS = {
+  bundler: 8081,
+  relay: 8082,
+  inbox: 8083,
+  updateServer: 8084,
+};

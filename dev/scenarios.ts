@@ -41,7 +41,11 @@ export function createSimulation(scenario = 'default'): Simulation {
       rssi: -45,
     }),
   );
-  const simulation: Simulation = {radio, isOnline: true};
+  const simulation: Simulation = {
+    radio,
+    isOnline: true,
+    updateServerFault: null,
+  };
 
   const switches = new Map(
     Object.values(FAULT_SWITCHES).flatMap(section => Object.entries(section)),

@@ -48,6 +48,7 @@ Duskline, with simulated lights
   Browser preview  http://localhost:${DEV_PORTS.bundler}
   On a phone       open the development build and enter http://${findLanAddress()}:${DEV_PORTS.bundler}
   Support inbox    http://localhost:${DEV_PORTS.inbox}
+  Update server    http://localhost:${DEV_PORTS.updateServer}/manifest.json
 `);
   startBundler();
 }

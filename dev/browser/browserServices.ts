@@ -5,6 +5,7 @@ import type {AppServices, ShareSheet, SystemSettings} from '@api/types';
 import {createKeyedFileStorage} from '../fakes/keyedFileStorage';
 import {createNetworkServices} from '../networkServices';
 import type {Simulation} from '../simulation';
+import {createFetchDownload} from './fetchDownload';
 
 const shareSheet: ShareSheet = {
   shareFile: async ({fileName, mimeType, content}) => {
@@ -39,6 +40,7 @@ export function createBrowserServices(
   return {
     ...createNetworkServices(simulation, {
       hostname: window.location.hostname,
+      downloadFile: createFetchDownload(fileStorage),
       openFilePart: async path => new Blob([await fileStorage.readFile(path)]),
     }),
     fileStorage,

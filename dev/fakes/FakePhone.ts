@@ -11,6 +11,7 @@ import type {
 } from '@api/types';
 
 import {FakeLogMailer} from './FakeLogMailer';
+import {FakeUpdateServer} from './FakeUpdateServer';
 import {createKeyedFileStorage} from './keyedFileStorage';
 
 /** In-memory phone services for tests and benchmarks. It runs in Node only. */
@@ -28,6 +29,7 @@ export class FakePhone {
 
   readonly services = {
     logMailer: new FakeLogMailer(),
+    updateServer: new FakeUpdateServer(this.createFileStorage()),
     keyValueStorage: this.createKeyValueStorage(),
     fileStorage: this.createFileStorage(),
     cryptoProvider: {

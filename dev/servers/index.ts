@@ -5,6 +5,7 @@ import {createRelay} from '../../server/src/relay';
 import {DEV_PORTS} from '../ports';
 import {createInboxSite} from './inboxSite';
 import {buildRelayEnvironment, startSmtpInbox} from './smtpInbox';
+import {createUpdateServer} from './updateServer';
 
 /** Serves the browser preview, which needs CORS, and phones on the local network. */
 async function listenForApp(
@@ -21,5 +22,6 @@ export async function startDevServers(): Promise<void> {
   const inbox = await startSmtpInbox();
   const relayConfig = parseConfig(buildRelayEnvironment(inbox.port));
   await listenForApp(await createRelay(relayConfig), DEV_PORTS.relay);
+  await listenForApp(createUpdateServer(), DEV_PORTS.updateServer);
   await createInboxSite(inbox.messages).listen({port: DEV_PORTS.inbox});
 }

@@ -1,55 +1,58 @@
 /** `src/i18n/en/errors.ts` maps each code to the text that users see. */
-export type ErrorCode =
+export const ERROR_CODES = [
   // Radio
-  | 'bluetoothOff'
-  | 'bluetoothUnsupported'
-  | 'permissionDenied'
-  | 'locationOff'
-  | 'scanFailed'
+  'bluetoothOff',
+  'bluetoothUnsupported',
+  'permissionDenied',
+  'locationOff',
+  'scanFailed',
   // Connection
-  | 'connectFailed'
-  | 'connectTimeout'
-  | 'wrongLight'
-  | 'disconnected'
+  'connectFailed',
+  'connectTimeout',
+  'wrongLight',
+  'disconnected',
   // Commands
-  | 'commandFailed'
-  | 'commandTimeout'
-  | 'commandRefused'
-  | 'commandUnsupported'
-  | 'invalidReply'
-  | 'settingsNotAccepted'
-  | 'clockNotSet'
+  'commandFailed',
+  'commandTimeout',
+  'commandRefused',
+  'commandUnsupported',
+  'invalidReply',
+  'settingsNotAccepted',
+  'clockNotSet',
   // Transfers
-  | 'transferBusy'
-  | 'transferStalled'
-  | 'mtuTooSmall'
+  'transferBusy',
+  'transferStalled',
+  'mtuTooSmall',
   // Logs
-  | 'logCrcMismatch'
-  | 'logTooLarge'
-  | 'relayNotConfigured'
-  | 'relayRefused'
-  | 'sendInterrupted'
+  'logCrcMismatch',
+  'logTooLarge',
+  'relayNotConfigured',
+  'relayRefused',
+  'sendInterrupted',
   // Firmware
-  | 'updateServerNotConfigured'
-  | 'updateServerRefused'
-  | 'manifestInvalid'
-  | 'imageCorrupt'
-  | 'imageCrcMismatch'
-  | 'imageWrongModel'
-  | 'imageNotNewer'
-  | 'batteryTooLow'
-  | 'updateInterrupted'
-  | 'updateNotConfirmed'
-  | 'updateNotApplied'
+  'updateServerNotConfigured',
+  'updateServerRefused',
+  'manifestInvalid',
+  'imageCorrupt',
+  'imageCrcMismatch',
+  'imageWrongModel',
+  'imageNotNewer',
+  'batteryTooLow',
+  'updateInterrupted',
+  'updateNotConfirmed',
+  'updateNotApplied',
   // Phone
-  | 'networkUnreachable'
-  | 'insecureUrl'
-  | 'storageReadFailed'
-  | 'storageWriteFailed'
-  | 'shareFailed'
-  | 'settingsPageUnavailable'
-  | 'cancelled'
-  | 'unknown';
+  'networkUnreachable',
+  'insecureUrl',
+  'storageReadFailed',
+  'storageWriteFailed',
+  'shareFailed',
+  'settingsPageUnavailable',
+  'cancelled',
+  'unknown',
+] as const;
+
+export type ErrorCode = (typeof ERROR_CODES)[number];
 
 export class AppError extends Error {
   readonly code: ErrorCode;

@@ -157,10 +157,26 @@ export interface LogMailer {
   sendLog(log: LogFile, replyTo: string): Promise<void>;
 }
 
+export interface DownloadRequest {
+  url: string;
+  /** A FileStorage path. */
+  path: string;
+  signal: AbortSignal;
+  /** Reports the total so far. */
+  onBytesWritten: (byteCount: number) => void;
+}
+
+export interface UpdateServer {
+  fetchManifest(signal: AbortSignal): Promise<Uint8Array>;
+  downloadFile(request: DownloadRequest): Promise<void>;
+}
+
 export interface AppServices {
   lightTransport: LightTransport;
   /** Null if the build has no relay address. */
   logMailer: LogMailer | null;
+  /** Null if the build has no manifest address. */
+  updateServer: UpdateServer | null;
   keyValueStorage: KeyValueStorage;
   fileStorage: FileStorage;
   cryptoProvider: CryptoProvider;

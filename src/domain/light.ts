@@ -23,7 +23,7 @@ export const lightSchema = lightLabelsSchema.extend({
   id: z.string(),
   model: modelCodeSchema,
   serial: z.string(),
-  firmwareVersion: z.string(),
+  firmwareVersion: versionSchema,
   lastConnectedAt: z.iso.datetime(),
   /** Null until all setting groups have been read once. */
   lastKnownSettings: settingsSnapshotSchema.nullable(),

@@ -12,6 +12,7 @@ import type {AppServices} from '@api/types';
 import {createEmptyPersistedState} from './persistence/persistedState';
 import {createConnectionSlice} from './slices/connectionSlice';
 import {createDraftsSlice} from './slices/draftsSlice';
+import {createFirmwareSlice} from './slices/firmwareSlice';
 import {createLogDownloadSlice} from './slices/logDownloadSlice';
 import {createLogSendingSlice} from './slices/logSendingSlice';
 import {createLogsSlice} from './slices/logsSlice';
@@ -21,6 +22,7 @@ import {createSettingsSlice} from './slices/settingsSlice';
 import {createSnackbarSlice} from './slices/snackbarSlice';
 import {createStorageSlice} from './slices/storageSlice';
 import {createTransferSlice} from './slices/transferSlice';
+import {createUpdateSlice} from './slices/updateSlice';
 import type {
   AppRuntime,
   AppState,
@@ -67,6 +69,8 @@ export function startAppRuntime(services: AppServices): AppRuntime {
         ...createLogSendingSlice(context),
         ...createLogsSlice(context),
         ...createTransferSlice(context),
+        ...createFirmwareSlice(context),
+        ...createUpdateSlice(context),
         ...createSavedLightsSlice(context),
         ...createScanSlice(context),
         ...createSettingsSlice(context),

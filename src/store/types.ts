@@ -11,6 +11,7 @@ import type {AppServices} from '@api/types';
 import type {PersistedState} from './persistence/persistedState';
 import type {ConnectionSlice} from './slices/connectionSlice';
 import type {DraftsSlice} from './slices/draftsSlice';
+import type {FirmwareSlice} from './slices/firmwareSlice';
 import type {LogDownloadSlice} from './slices/logDownloadSlice';
 import type {LogSendingSlice} from './slices/logSendingSlice';
 import type {LogsSlice} from './slices/logsSlice';
@@ -20,6 +21,7 @@ import type {SettingsSlice} from './slices/settingsSlice';
 import type {SnackbarSlice} from './slices/snackbarSlice';
 import type {StorageSlice} from './slices/storageSlice';
 import type {TransferSlice} from './slices/transferSlice';
+import type {UpdateSlice} from './slices/updateSlice';
 
 export type AppState = PersistedState &
   ConnectionSlice &
@@ -28,6 +30,8 @@ export type AppState = PersistedState &
   LogSendingSlice &
   LogsSlice &
   TransferSlice &
+  FirmwareSlice &
+  UpdateSlice &
   SavedLightsSlice &
   ScanSlice &
   SettingsSlice &

@@ -5,9 +5,12 @@ import {
   watchAbort,
 } from '../async/abort';
 import {createEmitter} from '../async/emitter';
+import {AppError} from '../errors';
+import {type Command, RefusalError} from '../protocol/command';
 import type {Unsubscribe} from '../types';
 import {type LightClient, createDisconnectedError} from './lightClient';
 import type {Link, OpenLink} from './openLink';
+import {reconnectAfterReboot} from './rebootReconnect';
 
 export const RECONNECT_ATTEMPT_COUNT = 3;
 const RECONNECT_DELAY_MS = 2000;
@@ -16,6 +19,7 @@ export type SessionState =
   | {status: 'connecting'}
   | {status: 'connected'; link: Link}
   | {status: 'reconnecting'; attempt: number}
+  | {status: 'rebooting'}
   | {status: 'closed'; reason: 'requested' | 'connectFailed' | 'linkLost'};
 
 /** The connection to one light, from the first attempt across reconnects. */
@@ -26,6 +30,8 @@ export interface LightSession {
   close(): void;
   /** Waits for a running reconnect. Rejects with `disconnected` once closed. */
   waitForClient(): Promise<LightClient>;
+  /** Sends a command that reboots the light. The drop is not a link loss. */
+  rebootLight(command: Command): Promise<Link>;
   watchState(listener: (state: SessionState) => void): Unsubscribe;
 }
 
@@ -50,6 +56,7 @@ export function createLightSession(
   }
 
   function adoptLink(link: Link): Link {
+    watchAbort(signal, link.client.close);
     assertNotAborted(signal);
     setState({status: 'connected', link});
     watchAbort(link.client.closedSignal, () => {
@@ -64,13 +71,40 @@ export function createLightSession(
     setState({status: 'reconnecting', attempt});
     try {
       await waitForDelay(RECONNECT_DELAY_MS, signal);
-      adoptLink(await openLink(lightId, {signal, refreshGatt: false}));
+      adoptLink(await openLink(lightId, {signal}));
     } catch {
       if (attempt < RECONNECT_ATTEMPT_COUNT && !signal.aborted) {
         await restoreLink(attempt + 1);
       } else {
         setState({status: 'closed', reason: 'linkLost'});
       }
+    }
+  }
+
+  async function rebootLight(command: Command): Promise<Link> {
+    if (state.status !== 'connected') {
+      throw createDisconnectedError(lightId);
+    }
+    const {link} = state;
+    setState({status: 'rebooting'});
+    try {
+      await link.client.sendCommand(command);
+    } catch (error) {
+      // Any other failure can mean that the reboot swallowed the reply.
+      if (error instanceof RefusalError) {
+        adoptLink(link);
+        throw error;
+      }
+    }
+    try {
+      return adoptLink(await reconnectAfterReboot(link, openLink, signal));
+    } catch (cause) {
+      setState({status: 'closed', reason: 'linkLost'});
+      throw new AppError(
+        'updateNotConfirmed',
+        `No link after reboot: lightId=${lightId}`,
+        {cause},
+      );
     }
   }
 
@@ -97,7 +131,7 @@ export function createLightSession(
     lightId,
     open: async () => {
       try {
-        return adoptLink(await openLink(lightId, {signal, refreshGatt: false}));
+        return adoptLink(await openLink(lightId, {signal}));
       } catch (error) {
         setState({status: 'closed', reason: 'connectFailed'});
         throw error;
@@ -105,6 +139,7 @@ export function createLightSession(
     },
     close: () => setState({status: 'closed', reason: 'requested'}),
     waitForClient,
+    rebootLight,
     watchState: stateEmitter.subscribe,
   };
 }

@@ -16,10 +16,9 @@ export interface Link {
   info: LightInfo;
 }
 
-/** Aborting `options.signal` closes the link, also after it has been opened. */
 export type OpenLink = (
   lightId: string,
-  options: ConnectOptions,
+  options: {signal: AbortSignal; isAfterReboot?: boolean},
 ) => Promise<Link>;
 
 /**
@@ -54,9 +53,13 @@ export function createLinkOpener(
     }
   }
 
-  return async (lightId, {signal, refreshGatt}) => {
+  return async (lightId, {signal, isAfterReboot = false}) => {
+    // New firmware can have a new address and a new GATT table.
+    if (isAfterReboot) {
+      sightings.removeSighting(lightId);
+    }
     try {
-      const link = await runWithDeadline(
+      return await runWithDeadline(
         {
           operation: `connect ${lightId}`,
           timeoutMs: CONNECT_TIMEOUT_MS,
@@ -64,10 +67,11 @@ export function createLinkOpener(
           signal,
         },
         attemptSignal =>
-          connectAndIdentify(lightId, {signal: attemptSignal, refreshGatt}),
+          connectAndIdentify(lightId, {
+            signal: attemptSignal,
+            refreshGatt: isAfterReboot,
+          }),
       );
-      watchAbort(signal, link.client.close);
-      return link;
     } catch (error) {
       // The peripheral id may have changed, so the next attempt scans first.
       if (!hasErrorCode(error, 'cancelled')) {

@@ -1,6 +1,8 @@
 import {z} from 'zod';
 
+import {updateJobSchema} from '@api/firmware/updateJob';
 import {lightDraftsSchema} from '@domain/drafts';
+import {cachedManifestSchema, firmwareImageSchema} from '@domain/firmware';
 import {lightSchema} from '@domain/light';
 import {logFileSchema} from '@domain/logFile';
 
@@ -10,6 +12,9 @@ export const RECORD_SCHEMAS = {
   drafts: lightDraftsSchema,
   logs: logFileSchema,
   preferences: z.string(),
+  manifests: cachedManifestSchema,
+  firmwareImages: firmwareImageSchema,
+  updateJobs: updateJobSchema,
 };
 
 export type CollectionName = keyof typeof RECORD_SCHEMAS;
@@ -24,5 +29,13 @@ export type PersistedState = {
 export const COLLECTION_NAMES = Object.keys(RECORD_SCHEMAS) as CollectionName[];
 
 export function createEmptyPersistedState(): PersistedState {
-  return {savedLights: {}, drafts: {}, logs: {}, preferences: {}};
+  return {
+    savedLights: {},
+    drafts: {},
+    logs: {},
+    preferences: {},
+    manifests: {},
+    firmwareImages: {},
+    updateJobs: {},
+  };
 }

@@ -57,6 +57,9 @@ export function createConnectionSlice({
           },
         });
         break;
+      case 'rebooting':
+        set({connection: {lightId, status: 'rebooting', reconnectAttempt: 0}});
+        break;
       case 'closed':
         set({connection: null, telemetry: null});
         if (state.reason === 'linkLost') {
@@ -75,6 +78,8 @@ export function createConnectionSlice({
     telemetry: null,
     createSession: lightId => {
       get().disconnectLight();
+      // A read that outlived the previous session has cached its error.
+      removeLightValues(queryClient, lightId);
       const session = sessions.createSession(lightId);
       session.watchState(({status}) => {
         if (status === 'closed') {

@@ -62,6 +62,7 @@ export function createSavedLightsSlice({
       set(state => {
         delete state.savedLights[lightId];
         delete state.drafts[lightId];
+        delete state.updateJobs[lightId];
       });
     },
   };

@@ -79,7 +79,9 @@ export function createSettingsSlice({
       setLightValue(queryClient, info.id, 'info', info);
       get().recordConnection(info);
       await Promise.allSettled([
-        get().readSettings(info.id),
+        get()
+          .readSettings(info.id)
+          .then(() => get().reconcileUpdateJob(info)),
         queryClient.query(buildLightQuery(sessions, info.id, 'clockDriftSec')),
       ]);
     },
