@@ -13,6 +13,8 @@ import {type AppTheme, useAppTheme} from '@lib/theme';
 import {DrawerMenu} from './drawer';
 import {AboutScreen} from './screens/about';
 import {ConnectingScreen} from './screens/connecting';
+import {FirmwareScreen} from './screens/firmware';
+import {FirmwareLibraryScreen} from './screens/firmware-library';
 import {LogsScreen} from './screens/logs';
 import {MotionScreen} from './screens/motion';
 import {OverviewScreen} from './screens/overview';
@@ -48,6 +50,7 @@ function DrawerNavigator(): ReactElement {
       <Drawer.Screen name="Scan" component={ScanScreen} />
       <Drawer.Screen name="SavedLights" component={SavedLightsScreen} />
       <Drawer.Screen name="Logs" component={LogsScreen} />
+      <Drawer.Screen name="FirmwareLibrary" component={FirmwareLibraryScreen} />
       <Drawer.Screen name="About" component={AboutScreen} />
       {lightId && (
         <Drawer.Screen
@@ -94,6 +97,7 @@ export function AppNavigator(): ReactElement {
             <Stack.Screen name="Motion" component={MotionScreen} />
             <Stack.Screen name="Thresholds" component={ThresholdsScreen} />
             <Stack.Screen name="LightLogs" component={LogsScreen} />
+            <Stack.Screen name="Firmware" component={FirmwareScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -16,6 +16,7 @@ export type DrawerRoutes = {
   Overview: LightParams;
   SavedLights: undefined;
   Logs: undefined;
+  FirmwareLibrary: undefined;
   About: undefined;
 };
 
@@ -28,6 +29,7 @@ export type StackRoutes = {
   Motion: LightParams;
   Thresholds: LightParams;
   LightLogs: undefined;
+  Firmware: LightParams;
 };
 
 export type StackRouteProps<Name extends keyof StackRoutes> =

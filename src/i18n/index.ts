@@ -3,6 +3,7 @@ import {createInstance, type i18n} from 'i18next';
 import {app} from './en/app';
 import {common} from './en/common';
 import {errors} from './en/errors';
+import {firmware} from './en/firmware';
 import {lights} from './en/lights';
 import {logs} from './en/logs';
 import {settings} from './en/settings';
@@ -12,6 +13,7 @@ const translation = {
   ...common,
   ...lights,
   ...logs,
+  ...firmware,
   ...settings,
   errors,
 };

@@ -133,6 +133,29 @@ describe('acceptance checks', () => {
     expect(await findText('Sent')).toBeOnTheScreen();
   });
 
+  it('9. refuses an update at 11.5 V', async () => {
+    const app = await renderConnectedApp('low-battery');
+    await pressButton(/^Firmware, Update/);
+
+    await pressButton('Install');
+
+    expect(await findText('Battery too low for update')).toBeOnTheScreen();
+    expect(app.light.state.receivedChunkCount).toBe(0);
+  });
+
+  it('10. offers Restart after an interrupted update', async () => {
+    const app = await renderConnectedApp('transfer-drop');
+    await pressButton(/^Firmware, Update/);
+
+    await pressButton('Install');
+    await findText('Update to 2.4.1 failed');
+    await passTime(5000);
+
+    expect(screen.getByText(/The light runs 2\.3\.0/)).toBeOnTheScreen();
+    expect(getButton('Restart')).toBeEnabled();
+    expect(app.light.state.version).toBe('2.3.0');
+  });
+
   it('11. renames and then deletes a saved light', async () => {
     await renderConnectedApp();
     await pressButton('Disconnect');

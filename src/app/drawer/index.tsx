@@ -32,6 +32,7 @@ const DESTINATIONS: Destination[] = [
     icon: 'bookmark-multiple-outline',
   },
   {routeName: 'Logs', labelKey: 'logs.title', icon: 'chart-box-outline'},
+  {routeName: 'FirmwareLibrary', labelKey: 'firmware.title', icon: 'chip'},
   {routeName: 'About', labelKey: 'about.title', icon: 'information-outline'},
 ];
 

@@ -5,6 +5,8 @@ export const settings = {
       motion: 'Motion',
       ambient: 'Ambient Thresholds',
     },
+    before: 'Before',
+    after: 'After',
     apply: 'Apply',
     applying: 'Applying…',
     discard: 'Discard',

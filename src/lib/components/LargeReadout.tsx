@@ -7,7 +7,7 @@ const MAX_FONT_SIZE_MULTIPLIER = 1.3;
 
 interface LargeReadoutProps {
   value: number | string;
-  unit: string;
+  unit?: string;
 }
 
 /** The headline figure of a night-blue panel. */
@@ -19,7 +19,7 @@ export function LargeReadout({value, unit}: LargeReadoutProps): ReactElement {
       maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}>
       {value}
       <AppText variant="readoutUnit" color="panelCaption">
-        {` ${unit}`}
+        {unit && ` ${unit}`}
       </AppText>
     </AppText>
   );

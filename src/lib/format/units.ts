@@ -1,6 +1,8 @@
 import {format} from 'd3-format';
 import type {TFunction} from 'i18next';
 
+import type {Progress} from '@api/types';
+
 /** Uses the typographic minus sign. */
 export function formatSignedNumber(value: number): string {
   return String(value).replace('-', '−');
@@ -33,4 +35,21 @@ export function formatFileSize(t: TFunction, sizeBytes: number): string {
   return sizeBytes < 1000
     ? t('units.bytes', {value: sizeBytes})
     : t('units.kilobytes', {value: formatCount(sizeBytes / 1000)});
+}
+
+export function formatSizeProgress(
+  t: TFunction,
+  {completedBytes, totalBytes}: Progress,
+): string {
+  return t('firmware.sizeProgress', {
+    completed: formatFileSize(t, completedBytes),
+    total: formatFileSize(t, totalBytes),
+  });
+}
+
+/** Rounds to minutes from 90 s on. */
+export function formatSeconds(t: TFunction, seconds: number): string {
+  return seconds < 90
+    ? t('units.seconds', {value: seconds})
+    : formatMinutes(t, Math.round(seconds / 60));
 }

@@ -11,6 +11,7 @@ import {SPACING} from '@lib/theme';
 
 import type {DrawerRouteProps} from '../../types';
 import {DisconnectButton} from './components/DisconnectButton';
+import {FirmwareBanner, FirmwareTile} from './components/FirmwareStatus';
 import {LightReadings} from './components/LightReadings';
 import {LogsTile} from './components/LogsTile';
 import {OverviewHeader} from './components/OverviewHeader';
@@ -36,6 +37,7 @@ export function OverviewScreen({
       <OverviewHeader light={light} />
       <ScreenScrollView>
         <ReadFailureNotice lightId={lightId} />
+        <FirmwareBanner light={light} />
         <ClockNotice lightId={lightId} />
         <LightReadings light={light} />
         <ProfileTile lightId={lightId} />
@@ -43,6 +45,7 @@ export function OverviewScreen({
           <MotionTile lightId={lightId} />
           <ThresholdsTile lightId={lightId} />
           <LogsTile lightId={lightId} />
+          <FirmwareTile light={light} />
         </View>
       </ScreenScrollView>
       <BottomBar>

@@ -11,6 +11,7 @@ import {RenameLightDialog} from '@lib/components/RenameLightDialog';
 import {Screen, useScreenContentStyle} from '@lib/components/Screen';
 import {NoSearchMatch, SearchField} from '@lib/components/SearchField';
 import {useAppStore} from '@lib/hooks/useAppStore';
+import {useManifest} from '@lib/hooks/useManifest';
 
 import {ScreenHeader} from '../../header';
 import type {DrawerRouteProps} from '../../types';
@@ -41,6 +42,8 @@ export function SavedLightsScreen({
       })),
     [siteGroups, deferredQuery],
   );
+  // Keeps the Update chips current.
+  useManifest();
   const hasLights = siteGroups.length > 0;
 
   return (

@@ -10,7 +10,9 @@ import {Row, RowBody} from '@lib/components/Row';
 import {StatusChip} from '@lib/components/StatusChip';
 import {formatRecentDate} from '@lib/format/dates';
 import {joinDetails} from '@lib/format/text';
+import {useAppStore} from '@lib/hooks/useAppStore';
 import {useIsLinkUp} from '@lib/hooks/useLight';
+import {selectAvailableUpdate} from '@store/firmwareSelectors';
 
 import {useOpenSavedLight} from '../../../useOpenSavedLight';
 
@@ -30,6 +32,7 @@ export const SavedLightRow = memo(function SavedLightRow({
   const {t} = useTranslation();
   const openSavedLight = useOpenSavedLight();
   const isConnected = useIsLinkUp(light.id);
+  const update = useAppStore(state => selectAvailableUpdate(state, light));
 
   return (
     <EditableRow
@@ -43,6 +46,9 @@ export const SavedLightRow = memo(function SavedLightRow({
           <AppText variant="titleMedium">{name}</AppText>
           {isConnected && (
             <StatusChip tone="success" label={t('app.connectedLight')} />
+          )}
+          {update && (
+            <StatusChip tone="warning" label={t('firmware.updateChip')} />
           )}
         </Row>
         <AppText color="onSurfaceVariant">
