@@ -14,9 +14,20 @@ const DEFAULT_LIGHTS: LightOptions[] = [
   {model: 'M6', serial: '24109204', rssi: -92, version: '2.9.0', battV: 12.4},
 ];
 
+/** Forty identical poles, then a neighbour's light. */
+const SITE_LIGHTS: LightOptions[] = [
+  ...Array.from({length: 40}, (_, index): LightOptions => ({
+    model: 'M3',
+    serial: String(24_100_417 + index),
+    rssi: -50 - index,
+  })),
+  {model: 'M4', serial: '23108890', rssi: -93, version: '1.9.2'},
+];
+
 const LIGHT_SETS = new Map<string, LightOptions[]>([
   ['default', DEFAULT_LIGHTS],
   ['empty', []],
+  ['site-40', SITE_LIGHTS],
 ]);
 
 const FOREIGN_MANUFACTURER_DATA = [

@@ -11,6 +11,7 @@ import {DARK_THEME, SPACING} from '@lib/theme';
 
 import {FAULT_SWITCHES} from '../faultSwitches';
 import type {Simulation} from '../simulation';
+import {walkToNextLights} from '../siteWalk';
 
 interface SimulatorPanelProps {
   simulation: Simulation;
@@ -39,6 +40,14 @@ export function SimulatorPanel({
           onPress={() =>
             simulation.radio.lights.forEach(light => light.dropLink())
           }
+        />
+        <ActionButton
+          variant="tonal"
+          label="Walk to the next lights"
+          onPress={() => {
+            walkToNextLights(simulation);
+            renderAgain();
+          }}
         />
         {Object.entries(FAULT_SWITCHES).map(([title, switches]) => (
           <View key={title} style={styles.section}>

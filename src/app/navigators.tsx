@@ -15,14 +15,21 @@ import {AboutScreen} from './screens/about';
 import {ConnectingScreen} from './screens/connecting';
 import {FirmwareScreen} from './screens/firmware';
 import {FirmwareLibraryScreen} from './screens/firmware-library';
+import {HistoryScreen} from './screens/history';
 import {LogsScreen} from './screens/logs';
 import {MotionScreen} from './screens/motion';
 import {OverviewScreen} from './screens/overview';
 import {ProfileScreen} from './screens/profile';
+import {ReviewChangesScreen} from './screens/review-changes';
 import {SavedLightsScreen} from './screens/saved-lights';
 import {ScanScreen} from './screens/scan';
 import {ScheduleScreen} from './screens/schedule';
 import {SegmentScreen} from './screens/segment';
+import {SetupChecklistScreen} from './screens/setup-checklist';
+import {SetupChoicesScreen} from './screens/setup-choices';
+import {SetupRunScreen} from './screens/setup-run';
+import {SiteReportScreen} from './screens/site-report';
+import {TemplatesScreen} from './screens/templates';
 import {ThresholdsScreen} from './screens/thresholds';
 import type {DrawerRoutes, StackRoutes} from './types';
 
@@ -49,6 +56,7 @@ function DrawerNavigator(): ReactElement {
       }}>
       <Drawer.Screen name="Scan" component={ScanScreen} />
       <Drawer.Screen name="SavedLights" component={SavedLightsScreen} />
+      <Drawer.Screen name="Templates" component={TemplatesScreen} />
       <Drawer.Screen name="Logs" component={LogsScreen} />
       <Drawer.Screen name="FirmwareLibrary" component={FirmwareLibraryScreen} />
       <Drawer.Screen name="About" component={AboutScreen} />
@@ -86,6 +94,10 @@ export function AppNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Main" component={DrawerNavigator} />
         <Stack.Screen name="Connecting" component={ConnectingScreen} />
+        <Stack.Screen name="SetupChoices" component={SetupChoicesScreen} />
+        <Stack.Screen name="SetupChecklist" component={SetupChecklistScreen} />
+        <Stack.Screen name="SetupRun" component={SetupRunScreen} />
+        <Stack.Screen name="SiteReport" component={SiteReportScreen} />
         {lightId && (
           // A full-screen back gesture would compete with the sliders.
           <Stack.Group
@@ -98,6 +110,12 @@ export function AppNavigator(): ReactElement {
             <Stack.Screen name="Thresholds" component={ThresholdsScreen} />
             <Stack.Screen name="LightLogs" component={LogsScreen} />
             <Stack.Screen name="Firmware" component={FirmwareScreen} />
+            <Stack.Screen name="LightTemplates" component={TemplatesScreen} />
+            <Stack.Screen name="History" component={HistoryScreen} />
+            <Stack.Screen
+              name="ReviewChanges"
+              component={ReviewChangesScreen}
+            />
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -6,6 +6,8 @@ import type {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {LightIdentity} from '@domain/light';
+import type {LightSettings} from '@domain/settings';
+import type {Template} from '@domain/template';
 
 interface LightParams {
   lightId: string;
@@ -15,6 +17,7 @@ export type DrawerRoutes = {
   Scan: {filterLightId?: string} | undefined;
   Overview: LightParams;
   SavedLights: undefined;
+  Templates: undefined;
   Logs: undefined;
   FirmwareLibrary: undefined;
   About: undefined;
@@ -30,6 +33,13 @@ export type StackRoutes = {
   Thresholds: LightParams;
   LightLogs: undefined;
   Firmware: LightParams;
+  LightTemplates: undefined;
+  History: LightParams;
+  ReviewChanges: LightParams & {caption: string; settings: LightSettings};
+  SetupChoices: {templateId?: string};
+  SetupChecklist: {site: string; template: Template};
+  SetupRun: undefined;
+  SiteReport: {site: string};
 };
 
 export type StackRouteProps<Name extends keyof StackRoutes> =

@@ -7,6 +7,7 @@ import {firmware} from './en/firmware';
 import {lights} from './en/lights';
 import {logs} from './en/logs';
 import {settings} from './en/settings';
+import {sites} from './en/sites';
 
 const translation = {
   ...app,
@@ -14,6 +15,7 @@ const translation = {
   ...lights,
   ...logs,
   ...firmware,
+  ...sites,
   ...settings,
   errors,
 };

@@ -3,7 +3,6 @@ import {immer} from 'zustand/middleware/immer';
 import {createStore} from 'zustand/vanilla';
 
 import {createEmitter} from '@api/async/emitter';
-import {createLinkOpener} from '@api/light/openLink';
 import {createScanController} from '@api/light/scanController';
 import {createSessionManager} from '@api/light/sessionManager';
 import {createSightingRegistry} from '@api/light/sightingRegistry';
@@ -19,8 +18,10 @@ import {createLogsSlice} from './slices/logsSlice';
 import {createSavedLightsSlice} from './slices/savedLightsSlice';
 import {createScanSlice} from './slices/scanSlice';
 import {createSettingsSlice} from './slices/settingsSlice';
+import {createSetupSlice} from './slices/setupSlice';
 import {createSnackbarSlice} from './slices/snackbarSlice';
 import {createStorageSlice} from './slices/storageSlice';
+import {createTemplatesSlice} from './slices/templatesSlice';
 import {createTransferSlice} from './slices/transferSlice';
 import {createUpdateSlice} from './slices/updateSlice';
 import type {
@@ -38,7 +39,7 @@ function createDependencies(services: AppServices): StoreDependencies {
     services,
     scanController,
     sightings,
-    sessions: createSessionManager(createLinkOpener(lightTransport, sightings)),
+    sessions: createSessionManager(lightTransport, sightings),
     // By default react-query pauses work while it believes the phone is offline.
     queryClient: new QueryClient({
       defaultOptions: {
@@ -71,6 +72,8 @@ export function startAppRuntime(services: AppServices): AppRuntime {
         ...createTransferSlice(context),
         ...createFirmwareSlice(context),
         ...createUpdateSlice(context),
+        ...createSetupSlice(context),
+        ...createTemplatesSlice(context),
         ...createSavedLightsSlice(context),
         ...createScanSlice(context),
         ...createSettingsSlice(context),

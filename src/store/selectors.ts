@@ -27,3 +27,7 @@ export function selectConnectedLight(state: AppState): Light | undefined {
   const {connection, savedLights} = state;
   return connection ? savedLights[connection.lightId] : undefined;
 }
+
+export function selectHasOpenSetupRun({setupRuns}: AppState): boolean {
+  return setupRuns.current !== undefined && !setupRuns.current.isFinished;
+}

@@ -18,8 +18,10 @@ import type {LogsSlice} from './slices/logsSlice';
 import type {SavedLightsSlice} from './slices/savedLightsSlice';
 import type {ScanSlice} from './slices/scanSlice';
 import type {SettingsSlice} from './slices/settingsSlice';
+import type {SetupSlice} from './slices/setupSlice';
 import type {SnackbarSlice} from './slices/snackbarSlice';
 import type {StorageSlice} from './slices/storageSlice';
+import type {TemplatesSlice} from './slices/templatesSlice';
 import type {TransferSlice} from './slices/transferSlice';
 import type {UpdateSlice} from './slices/updateSlice';
 
@@ -32,6 +34,8 @@ export type AppState = PersistedState &
   TransferSlice &
   FirmwareSlice &
   UpdateSlice &
+  SetupSlice &
+  TemplatesSlice &
   SavedLightsSlice &
   ScanSlice &
   SettingsSlice &

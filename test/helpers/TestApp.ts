@@ -56,6 +56,7 @@ export class TestApp {
   /** Ends the process without letting it finish any work, and starts a new one. */
   async restart() {
     this.process.kill();
+    this.state.pauseSetupRun();
     this.state.disconnectLight();
     await advanceTime(0);
     this.phone.keepAwakeLockCount = 0;

@@ -60,3 +60,21 @@ export function buildLight({
 export function encodeText(text: string) {
   return new TextEncoder().encode(text);
 }
+
+/** Differs from the factory settings in all three groups. */
+export function buildTemplate(settingOverrides = {}) {
+  const {readAt, ...settings} = buildSnapshot({
+    presetId: 7,
+    motionHoldSec: 90,
+    ambientOnLux: 15,
+    ...settingOverrides,
+  });
+  return {id: 'template-1', name: 'Park paths', model: 'M3', settings};
+}
+
+/** What a simulated light holds after `buildTemplate()` has been applied. */
+export const TEMPLATE_WIRE_SETTINGS = {
+  profile: {kind: 'preset', presetId: 7},
+  motion: {on: true, holdSec: 90, idlePct: 20},
+  ambient: {onLux: 15, offLux: 30},
+};

@@ -1,4 +1,5 @@
 import {createLightClient} from '@api/light/lightClient';
+import {NOTIFY_CHANNELS} from '@api/protocol/gatt';
 
 import {SimulatedLight} from '../../dev/simulator/SimulatedLight';
 import {LINK_PROFILES} from '../../dev/simulator/linkProfiles';
@@ -19,7 +20,7 @@ export function createLinkedLight(overrides = {}, profile = LINK_PROFILES.ios) {
     connection,
     controller,
     progress,
-    client: createLightClient(light.id, connection),
+    client: createLightClient(light.id, connection, NOTIFY_CHANNELS),
     options: {
       signal: controller.signal,
       onProgress: ({completedBytes}) => progress.push(completedBytes),

@@ -6,11 +6,7 @@ import {createSerialQueue} from '../async/serialQueue';
 import {AppError, hasErrorCode} from '../errors';
 import {encodeJson} from '../json';
 import {type Command, parseReply} from '../protocol/command';
-import {
-  CHARACTERISTIC_UUIDS,
-  NOTIFY_CHANNELS,
-  type NotifyChannel,
-} from '../protocol/gatt';
+import {CHARACTERISTIC_UUIDS, type NotifyChannel} from '../protocol/gatt';
 import {parseTelemetry} from '../protocol/telemetry';
 import type {LightConnection, Unsubscribe} from '../types';
 
@@ -45,6 +41,7 @@ export function createDisconnectedError(lightId: string): AppError {
 export function createLightClient(
   lightId: string,
   connection: LightConnection,
+  monitoredChannels: readonly NotifyChannel[],
 ): LightClient {
   const closedController = new AbortController();
   const closedSignal = closedController.signal;
@@ -61,7 +58,7 @@ export function createLightClient(
   });
   // Nothing signals that a subscription is active. GATT requests run in order,
   // so subscribing before the first command guarantees it.
-  for (const channel of NOTIFY_CHANNELS) {
+  for (const channel of monitoredChannels) {
     connection.monitor(CHARACTERISTIC_UUIDS[channel], channels[channel].emit);
   }
   connection.onDisconnect(() => closedController.abort());

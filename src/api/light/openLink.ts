@@ -4,6 +4,7 @@ import {watchAbort} from '../async/abort';
 import {runWithDeadline} from '../async/deadline';
 import {AppError, hasErrorCode} from '../errors';
 import {GET_INFO} from '../protocol/deviceCommands';
+import type {NotifyChannel} from '../protocol/gatt';
 import type {ConnectOptions, LightTransport} from '../types';
 import {type LightClient, createLightClient} from './lightClient';
 import type {SightingRegistry} from './sightingRegistry';
@@ -28,6 +29,7 @@ export type OpenLink = (
 export function createLinkOpener(
   transport: LightTransport,
   sightings: SightingRegistry,
+  monitoredChannels: readonly NotifyChannel[],
 ): OpenLink {
   async function connectAndIdentify(
     lightId: string,
@@ -36,7 +38,7 @@ export function createLinkOpener(
     const {signal} = options;
     const peripheralId = await sightings.findPeripheralId(lightId, signal);
     const connection = await transport.connect(peripheralId, options);
-    const client = createLightClient(lightId, connection);
+    const client = createLightClient(lightId, connection, monitoredChannels);
     watchAbort(signal, client.close);
     try {
       const info = await client.sendCommand(GET_INFO);

@@ -31,6 +31,7 @@ const DESTINATIONS: Destination[] = [
     labelKey: 'savedLights.title',
     icon: 'bookmark-multiple-outline',
   },
+  {routeName: 'Templates', labelKey: 'templates.title', icon: 'content-copy'},
   {routeName: 'Logs', labelKey: 'logs.title', icon: 'chart-box-outline'},
   {routeName: 'FirmwareLibrary', labelKey: 'firmware.title', icon: 'chip'},
   {routeName: 'About', labelKey: 'about.title', icon: 'information-outline'},

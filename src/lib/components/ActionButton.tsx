@@ -40,6 +40,8 @@ interface ActionButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and disables the button. */
   isBusy?: boolean;
+  /** Reduces the horizontal padding. */
+  isCompact?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -51,6 +53,7 @@ export function ActionButton({
   icon,
   isDisabled = false,
   isBusy = false,
+  isCompact,
   accessibilityLabel = label,
   style,
 }: ActionButtonProps): ReactElement {
@@ -67,6 +70,7 @@ export function ActionButton({
       onPress={() => onPress()}
       accessibilityLabel={accessibilityLabel}
       maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+      labelStyle={isCompact && styles.compactLabel}
       style={[styles.button, style]}
       contentStyle={mode === 'text' ? styles.textContent : styles.content}>
       {label}
@@ -76,6 +80,7 @@ export function ActionButton({
 
 const styles = StyleSheet.create({
   button: {borderRadius: RADII.round, maxWidth: '100%'},
+  compactLabel: {marginHorizontal: 14},
   content: {minHeight: 52},
   textContent: {minHeight: MIN_TOUCH_SIZE},
 });

@@ -14,6 +14,8 @@ interface EditableRowProps {
   onRename: () => void;
   onDelete: () => void;
   children: ReactNode;
+  /** Shown at full width below `children`. */
+  details?: ReactNode;
 }
 
 /** A pressable list row with a Rename and Delete menu. */
@@ -23,13 +25,17 @@ export function EditableRow({
   onRename,
   onDelete,
   children,
+  details,
 }: EditableRowProps): ReactElement {
   const {t} = useTranslation();
   // The menu is a sibling: VoiceOver cannot reach a button inside a button.
   return (
-    <View style={styles.container}>
+    <View>
       <TouchableRipple role="button" onPress={onPress} style={styles.content}>
-        <Row>{children}</Row>
+        <View>
+          <Row style={styles.heading}>{children}</Row>
+          {details}
+        </View>
       </TouchableRipple>
       <View style={styles.menu}>
         <OverflowMenu
@@ -53,11 +59,7 @@ export function EditableRow({
 }
 
 const styles = StyleSheet.create({
-  container: {justifyContent: 'center'},
-  content: {
-    paddingVertical: SPACING.md,
-    paddingLeft: SPACING.lg,
-    paddingRight: MIN_TOUCH_SIZE + SPACING.xs,
-  },
-  menu: {position: 'absolute', right: SPACING.xs},
+  content: {paddingVertical: SPACING.md, paddingHorizontal: SPACING.lg},
+  heading: {paddingRight: MIN_TOUCH_SIZE - SPACING.lg},
+  menu: {position: 'absolute', top: 10, right: 0},
 });

@@ -1,6 +1,6 @@
 import {type UseQueryResult, useQuery} from '@tanstack/react-query';
 
-import type {SettingGroup} from '@domain/settings';
+import type {SettingGroup, SettingGroups} from '@domain/settings';
 import {
   type LightValueName,
   type LightValues,
@@ -38,4 +38,12 @@ export function useSettingGroup<G extends SettingGroup>(
 ): LightValues[G] | undefined {
   const {isSuccess, data} = useLightValue(lightId, group);
   return isSuccess ? data : undefined;
+}
+
+export function useSettingGroups(lightId: string): Partial<SettingGroups> {
+  return {
+    profile: useSettingGroup(lightId, 'profile'),
+    motion: useSettingGroup(lightId, 'motion'),
+    ambient: useSettingGroup(lightId, 'ambient'),
+  };
 }

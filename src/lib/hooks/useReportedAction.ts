@@ -1,7 +1,7 @@
 import {type UseMutationResult, useMutation} from '@tanstack/react-query';
 import type {ParseKeys} from 'i18next';
 
-import {getErrorCode} from '@api/errors';
+import {getErrorCode, hasErrorCode} from '@api/errors';
 
 import {useAppStore} from './useAppStore';
 
@@ -15,6 +15,10 @@ export function useReportedAction<Input = void>(
   return useMutation({
     mutationFn: (input: Input) => action(input),
     onSuccess: () => successKey && showSuccess({textKey: successKey}),
-    onError: error => showError(getErrorCode(error)),
+    onError: error => {
+      if (!hasErrorCode(error, 'cancelled')) {
+        showError(getErrorCode(error));
+      }
+    },
   });
 }

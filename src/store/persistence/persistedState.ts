@@ -5,6 +5,10 @@ import {lightDraftsSchema} from '@domain/drafts';
 import {cachedManifestSchema, firmwareImageSchema} from '@domain/firmware';
 import {lightSchema} from '@domain/light';
 import {logFileSchema} from '@domain/logFile';
+import {settingsSnapshotSchema} from '@domain/settings';
+import {templateSchema} from '@domain/template';
+
+import {setupRunSchema} from '../setup/setupRun';
 
 /** Each record of these collections is stored under a key of its own. */
 export const RECORD_SCHEMAS = {
@@ -15,6 +19,9 @@ export const RECORD_SCHEMAS = {
   manifests: cachedManifestSchema,
   firmwareImages: firmwareImageSchema,
   updateJobs: updateJobSchema,
+  settingsHistories: z.array(settingsSnapshotSchema),
+  templates: templateSchema,
+  setupRuns: setupRunSchema,
 };
 
 export type CollectionName = keyof typeof RECORD_SCHEMAS;
@@ -37,5 +44,8 @@ export function createEmptyPersistedState(): PersistedState {
     manifests: {},
     firmwareImages: {},
     updateJobs: {},
+    settingsHistories: {},
+    templates: {},
+    setupRuns: {},
   };
 }

@@ -1,6 +1,7 @@
 import type {LightSession, SessionState} from '@api/light/lightSession';
 import type {Link} from '@api/light/openLink';
 import {IDENTIFY} from '@api/protocol/deviceCommands';
+import {NOTIFY_CHANNELS, type NotifyChannel} from '@api/protocol/gatt';
 import type {Telemetry} from '@domain/light';
 
 import {removeLightValues} from '../lightQueries';
@@ -19,7 +20,10 @@ export interface ConnectionSlice {
   connection: Connection | null;
   telemetry: (Telemetry & {receivedAt: number}) | null;
   /** Closes any other session. The light's cached values end with this one. */
-  createSession(lightId: string): LightSession;
+  createSession(
+    lightId: string,
+    monitoredChannels: readonly NotifyChannel[],
+  ): LightSession;
   connectLight(lightId: string): Promise<void>;
   /** Also cancels a transfer or a pending `connectLight`. */
   disconnectLight(): void;
@@ -76,11 +80,11 @@ export function createConnectionSlice({
   return {
     connection: null,
     telemetry: null,
-    createSession: lightId => {
+    createSession: (lightId, monitoredChannels) => {
       get().disconnectLight();
       // A read that outlived the previous session has cached its error.
       removeLightValues(queryClient, lightId);
-      const session = sessions.createSession(lightId);
+      const session = sessions.createSession(lightId, monitoredChannels);
       session.watchState(({status}) => {
         if (status === 'closed') {
           removeLightValues(queryClient, lightId);
@@ -89,7 +93,8 @@ export function createConnectionSlice({
       return session;
     },
     connectLight: async lightId => {
-      const session = get().createSession(lightId);
+      get().pauseSetupRun();
+      const session = get().createSession(lightId, NOTIFY_CHANNELS);
       session.watchState(state => handleSessionState(lightId, state));
       await session.open();
     },

@@ -1,5 +1,6 @@
 import type {LightInfo, LightLabels} from '@domain/light';
 import {type SettingGroups, mergeSettingGroups} from '@domain/settings';
+import {addToHistory} from '@domain/settingsHistory';
 
 import type {SliceContext} from '../types';
 
@@ -40,10 +41,12 @@ export function createSavedLightsSlice({
         return;
       }
       const snapshot = {...settings, readAt: new Date().toISOString()};
+      const history = get().settingsHistories[lightId] ?? [];
       set(state => {
         const light = state.savedLights[lightId];
         if (light) {
           light.lastKnownSettings = snapshot;
+          state.settingsHistories[lightId] = addToHistory(history, snapshot);
         }
       });
     },
@@ -62,6 +65,7 @@ export function createSavedLightsSlice({
       set(state => {
         delete state.savedLights[lightId];
         delete state.drafts[lightId];
+        delete state.settingsHistories[lightId];
         delete state.updateJobs[lightId];
       });
     },

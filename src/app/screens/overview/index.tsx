@@ -7,16 +7,17 @@ import {Screen, ScreenScrollView} from '@lib/components/Screen';
 import {useAppStore} from '@lib/hooks/useAppStore';
 import {useIsLinkUp} from '@lib/hooks/useLight';
 import {useReportedAction} from '@lib/hooks/useReportedAction';
+import {useTransferGuard} from '@lib/hooks/useTransferGuard';
 import {SPACING} from '@lib/theme';
 
 import type {DrawerRouteProps} from '../../types';
-import {DisconnectButton} from './components/DisconnectButton';
 import {FirmwareBanner, FirmwareTile} from './components/FirmwareStatus';
 import {LightReadings} from './components/LightReadings';
 import {LogsTile} from './components/LogsTile';
 import {OverviewHeader} from './components/OverviewHeader';
 import {ClockNotice, ReadFailureNotice} from './components/OverviewNotices';
 import {ProfileTile} from './components/ProfileTile';
+import {ReuseTiles} from './components/ReuseTiles';
 import {MotionTile, ThresholdsTile} from './components/SettingTiles';
 
 export function OverviewScreen({
@@ -26,6 +27,8 @@ export function OverviewScreen({
   const {lightId} = route.params;
   const light = useAppStore(state => state.savedLights[lightId]);
   const blinkLight = useAppStore(state => state.blinkLight);
+  const disconnectLight = useAppStore(state => state.disconnectLight);
+  const {runGuarded, guardDialog} = useTransferGuard();
   const isLinkUp = useIsLinkUp(lightId);
   const blink = useReportedAction(blinkLight, 'overview.blinking');
 
@@ -46,6 +49,7 @@ export function OverviewScreen({
           <ThresholdsTile lightId={lightId} />
           <LogsTile lightId={lightId} />
           <FirmwareTile light={light} />
+          <ReuseTiles lightId={lightId} />
         </View>
       </ScreenScrollView>
       <BottomBar>
@@ -57,8 +61,14 @@ export function OverviewScreen({
           isBusy={blink.isPending}
           onPress={() => blink.mutate(lightId)}
         />
-        <DisconnectButton />
+        <BarButton
+          variant="outlined"
+          icon="bluetooth-off"
+          label={t('overview.disconnect')}
+          onPress={() => runGuarded(disconnectLight)}
+        />
       </BottomBar>
+      {guardDialog}
     </Screen>
   );
 }

@@ -3,15 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {SectionList} from 'react-native';
 
 import {type Light, formatLightName} from '@domain/light';
-import {groupLightsBySite, searchSiteGroups} from '@domain/savedLights';
+import {searchSiteGroups} from '@domain/savedLights';
 import {ActionButton} from '@lib/components/ActionButton';
 import {EmptyState} from '@lib/components/EmptyState';
 import {GroupedRow} from '@lib/components/GroupedRow';
 import {RenameLightDialog} from '@lib/components/RenameLightDialog';
 import {Screen, useScreenContentStyle} from '@lib/components/Screen';
 import {NoSearchMatch, SearchField} from '@lib/components/SearchField';
-import {useAppStore} from '@lib/hooks/useAppStore';
 import {useManifest} from '@lib/hooks/useManifest';
+import {useSiteGroups} from '@lib/hooks/useSiteGroups';
 
 import {ScreenHeader} from '../../header';
 import type {DrawerRouteProps} from '../../types';
@@ -24,15 +24,11 @@ export function SavedLightsScreen({
 }: DrawerRouteProps<'SavedLights'>): ReactElement {
   const {t} = useTranslation();
   const contentStyle = useScreenContentStyle();
-  const savedLights = useAppStore(state => state.savedLights);
   const [query, setQuery] = useState('');
   const [lightToRename, setLightToRename] = useState<Light | null>(null);
   const [lightToDelete, setLightToDelete] = useState<Light | null>(null);
   const deferredQuery = useDeferredValue(query);
-  const siteGroups = useMemo(
-    () => groupLightsBySite(Object.values(savedLights)),
-    [savedLights],
-  );
+  const siteGroups = useSiteGroups();
   const sections = useMemo(
     () =>
       searchSiteGroups(siteGroups, deferredQuery).map(({site, lights}) => ({

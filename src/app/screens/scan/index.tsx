@@ -1,5 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {type ReactElement, useCallback, useState} from 'react';
+import {type ReactElement, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {isRadioProblem} from '@api/light/scanController';
@@ -7,10 +7,11 @@ import {type LightIdentity, formatLightName} from '@domain/light';
 import {IconAction} from '@lib/components/IconAction';
 import {NoticeBanner} from '@lib/components/NoticeBanner';
 import {PinnedContent, Screen} from '@lib/components/Screen';
-import {StopTransferDialog} from '@lib/components/StopTransferDialog';
 import {useAppStore} from '@lib/hooks/useAppStore';
+import {useTransferGuard} from '@lib/hooks/useTransferGuard';
 import {selectConnectedLight} from '@store/selectors';
 
+import {SetupRunBanner} from '../../SetupRunBanner';
 import {ScreenHeader} from '../../header';
 import type {DrawerRouteProps} from '../../types';
 import {NearbyLightList} from './components/NearbyLightList';
@@ -28,31 +29,21 @@ export function ScanScreen({
   const connectedLight = useAppStore(selectConnectedLight);
   const radioStatus = useAppStore(state => state.radioStatus);
   const watchNearbyLights = useAppStore(state => state.watchNearbyLights);
-  const hasActiveTransfer = useAppStore(state => state.activeTransfer !== null);
-  const [lightToConfirm, setLightToConfirm] = useState<LightIdentity | null>(
-    null,
-  );
+  const {runGuarded, guardDialog} = useTransferGuard();
   useFocusEffect(watchNearbyLights);
 
-  const connectLight = useCallback(
-    ({id, model, serial}: LightIdentity) => {
-      navigation.navigate('Connecting', {light: {id, model, serial}});
-      navigation.setParams({filterLightId: undefined});
-    },
-    [navigation],
-  );
-
   const openLight = useCallback(
-    (light: LightIdentity) => {
-      if (light.id === connectedLight?.id) {
-        navigation.navigate('Overview', {lightId: light.id});
-      } else if (hasActiveTransfer) {
-        setLightToConfirm(light);
-      } else {
-        connectLight(light);
+    ({id, model, serial}: LightIdentity) => {
+      if (id === connectedLight?.id) {
+        navigation.navigate('Overview', {lightId: id});
+        return;
       }
+      runGuarded(() => {
+        navigation.navigate('Connecting', {light: {id, model, serial}});
+        navigation.setParams({filterLightId: undefined});
+      });
     },
-    [navigation, connectedLight?.id, hasActiveTransfer, connectLight],
+    [navigation, connectedLight?.id, runGuarded],
   );
 
   return (
@@ -64,6 +55,7 @@ export function ScanScreen({
           onPress={() => navigation.navigate('SavedLights')}
         />
       </ScreenHeader>
+      <SetupRunBanner />
       {connectedLight && (
         <PinnedContent>
           <NoticeBanner
@@ -97,12 +89,7 @@ export function ScanScreen({
       ) : (
         <NearbyLightList filterLight={filterLight} onSelect={openLight} />
       )}
-      {lightToConfirm && (
-        <StopTransferDialog
-          onConfirm={() => connectLight(lightToConfirm)}
-          onClose={() => setLightToConfirm(null)}
-        />
-      )}
+      {guardDialog}
     </Screen>
   );
 }

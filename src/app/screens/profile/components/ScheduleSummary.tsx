@@ -1,18 +1,17 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {createTimedProfile, hasClockSegment} from '@domain/settings';
+import {createTimedProfile} from '@domain/settings';
 import {ActionButton} from '@lib/components/ActionButton';
 import {AppText, ReadoutText} from '@lib/components/AppText';
 import {EmptyState} from '@lib/components/EmptyState';
 import {FieldError} from '@lib/components/FieldError';
+import {MissingClockNotice} from '@lib/components/MissingClockNotice';
 import {NightGraph} from '@lib/components/NightGraph';
-import {NoticeBanner} from '@lib/components/NoticeBanner';
 import {Row} from '@lib/components/Row';
 import {StatusChip} from '@lib/components/StatusChip';
 import {SurfaceCard} from '@lib/components/SurfaceCard';
 import {formatProfileName, formatSettingGroup} from '@lib/format/settings';
-import {useLightValue} from '@lib/hooks/useLight';
 import type {ScheduleDraft} from '@lib/hooks/useScheduleDraft';
 
 interface ScheduleSummaryProps {
@@ -27,7 +26,6 @@ export function ScheduleSummary({
   onEdit,
 }: ScheduleSummaryProps): ReactElement {
   const {t} = useTranslation();
-  const lacksClock = useLightValue(lightId, 'clockDriftSec').data === null;
   const profile = createTimedProfile(segments);
 
   if (segments.length === 0) {
@@ -47,14 +45,7 @@ export function ScheduleSummary({
   }
   return (
     <>
-      {lacksClock && hasClockSegment(profile) && (
-        <NoticeBanner
-          tone="warning"
-          icon="clock-alert-outline"
-          title={t('profile.noClockTitle')}
-          message={t('profile.noClockMessage')}
-        />
-      )}
+      <MissingClockNotice lightId={lightId} profile={profile} />
       <SurfaceCard variant="panel">
         <Row isSpread>
           <AppText variant="titleLarge" color="onPanel">

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {type Light, formatLightName} from '@domain/light';
 import {AppDialog} from '@lib/components/AppDialog';
-import {CheckboxCard} from '@lib/components/CheckboxCard';
+import {SelectionCard} from '@lib/components/SelectionCard';
 import {useAppStore} from '@lib/hooks/useAppStore';
 
 interface DeleteLightDialogProps {
@@ -46,10 +46,11 @@ export function DeleteLightDialog({
         onClose();
       }}>
       {logCount > 0 && (
-        <CheckboxCard
+        <SelectionCard
           label={t('savedLights.deleteLogs', {count: logCount})}
           isChecked={shouldDeleteLogs}
-          onChange={setShouldDeleteLogs}
+          role="checkbox"
+          onPress={() => setShouldDeleteLogs(!shouldDeleteLogs)}
         />
       )}
     </AppDialog>

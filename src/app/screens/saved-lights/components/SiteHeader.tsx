@@ -1,10 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
+import {ActionButton} from '@lib/components/ActionButton';
 import {SectionHeader} from '@lib/components/SectionHeader';
 import {joinDetails} from '@lib/format/text';
-import {MIN_TOUCH_SIZE} from '@lib/theme';
+import {SPACING} from '@lib/theme';
+
+import {useStackNavigation} from '../../../useStackNavigation';
 
 interface SiteHeaderProps {
   site: string;
@@ -14,18 +17,24 @@ interface SiteHeaderProps {
 export function SiteHeader({site, lightCount}: SiteHeaderProps): ReactElement {
   const {t} = useTranslation();
   const siteName = site || t('savedLights.noSite');
+  const navigation = useStackNavigation();
   return (
-    <View style={styles.header}>
-      <SectionHeader
-        title={joinDetails(
-          siteName,
-          t('savedLights.lightCount', {count: lightCount}),
-        )}
+    <SectionHeader
+      title={joinDetails(
+        siteName,
+        t('savedLights.lightCount', {count: lightCount}),
+      )}>
+      <ActionButton
+        variant="text"
+        label={t('siteReport.title')}
+        accessibilityLabel={t('siteReport.openFor', {site: siteName})}
+        onPress={() => navigation.navigate('SiteReport', {site})}
+        style={styles.button}
       />
-    </View>
+    </SectionHeader>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
+  button: {marginRight: -SPACING.md},
 });

@@ -5,28 +5,32 @@ import {AppText} from './AppText';
 import {Row, RowBody} from './Row';
 import {SurfaceCard} from './SurfaceCard';
 
-interface CheckboxCardProps {
+const ICONS = {
+  checkbox: {checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline'},
+  radio: {checked: 'radiobox-marked', unchecked: 'radiobox-blank'},
+} as const;
+
+interface SelectionCardProps {
+  role: keyof typeof ICONS;
   label: string;
   isChecked: boolean;
-  onChange: (isChecked: boolean) => void;
+  onPress: () => void;
   /** Shown below the label. */
   children?: ReactNode;
 }
 
-export function CheckboxCard({
+export function SelectionCard({
+  role,
   label,
   isChecked,
-  onChange,
+  onPress,
   children,
-}: CheckboxCardProps): ReactElement {
+}: SelectionCardProps): ReactElement {
   return (
-    <SurfaceCard
-      role="checkbox"
-      aria-checked={isChecked}
-      onPress={() => onChange(!isChecked)}>
+    <SurfaceCard role={role} aria-checked={isChecked} onPress={onPress}>
       <Row>
         <AppIcon
-          name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          name={ICONS[role][isChecked ? 'checked' : 'unchecked']}
           color={isChecked ? 'primary' : 'outline'}
         />
         <RowBody>

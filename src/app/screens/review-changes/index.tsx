@@ -1,0 +1,82 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {findChangedGroups, splitSettings} from '@domain/settings';
+import {AppText} from '@lib/components/AppText';
+import {ApplyBar} from '@lib/components/ApplyBar';
+import {BarButton} from '@lib/components/BottomBar';
+import {MissingClockNotice} from '@lib/components/MissingClockNotice';
+import {NightGraph} from '@lib/components/NightGraph';
+import {NoticeBanner} from '@lib/components/NoticeBanner';
+import {Screen, ScreenScrollView} from '@lib/components/Screen';
+import {SectionHeader} from '@lib/components/SectionHeader';
+import {SettingChanges} from '@lib/components/SettingChanges';
+import {SurfaceCard} from '@lib/components/SurfaceCard';
+import {WriteFailureNotice} from '@lib/components/WriteFailureNotice';
+import {formatProfileName} from '@lib/format/settings';
+import {useApplySettings} from '@lib/hooks/useApplySettings';
+import {useLightName, useSettingGroups} from '@lib/hooks/useLight';
+
+import {ScreenHeader} from '../../header';
+import type {StackRouteProps} from '../../types';
+
+/** Previews and applies a template, or an entry of the light's history. */
+export function ReviewChangesScreen({
+  navigation,
+  route,
+}: StackRouteProps<'ReviewChanges'>): ReactElement {
+  const {t} = useTranslation();
+  const {lightId, caption, settings} = route.params;
+  const lightName = useLightName(lightId);
+  const currentGroups = useSettingGroups(lightId);
+  const target = splitSettings(settings);
+  const groups = findChangedGroups(currentGroups, target);
+  const write = useApplySettings(lightId, () =>
+    navigation.popTo('Main', {screen: 'Overview', params: {lightId}}),
+  );
+  // After a failed clock write nothing differs, and Apply repeats that write.
+  const hasWork = groups.length > 0 || Boolean(write.result?.errorCode);
+  const applyChanges = hasWork ? () => write.start({target, groups}) : null;
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('review.title')} subtitle={lightName} />
+      <WriteFailureNotice
+        lightId={lightId}
+        write={write}
+        onRetry={applyChanges}
+      />
+      <ScreenScrollView>
+        <MissingClockNotice lightId={lightId} profile={target.profile} />
+        <SurfaceCard variant="panel">
+          <AppText color="panelCaption">{caption}</AppText>
+          <AppText variant="titleLarge" color="onPanel">
+            {formatProfileName(t, target.profile)}
+          </AppText>
+          <NightGraph profile={target.profile} />
+        </SurfaceCard>
+        {groups.length > 0 && (
+          <SectionHeader
+            title={t('review.changeCount', {count: groups.length})}
+          />
+        )}
+        {!hasWork && !write.isPending && (
+          <NoticeBanner
+            tone="info"
+            icon="check"
+            title={t('review.noChanges')}
+          />
+        )}
+        <SettingChanges before={currentGroups} after={target} />
+      </ScreenScrollView>
+      <ApplyBar lightId={lightId} write={write} onApply={applyChanges}>
+        <BarButton
+          variant="text"
+          label={t('common.cancel')}
+          isDisabled={write.isPending}
+          onPress={navigation.goBack}
+        />
+      </ApplyBar>
+    </Screen>
+  );
+}

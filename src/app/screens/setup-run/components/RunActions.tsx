@@ -1,0 +1,73 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {AppDialog} from '@lib/components/AppDialog';
+import {BarButton, BottomBar} from '@lib/components/BottomBar';
+import {useAppStore} from '@lib/hooks/useAppStore';
+import {useTransferGuard} from '@lib/hooks/useTransferGuard';
+import {type SetupRun, countRows} from '@store/setup/setupRun';
+
+import {useStackNavigation} from '../../../useStackNavigation';
+
+interface RunActionsProps {
+  run: SetupRun;
+  isRunning: boolean;
+}
+
+export function RunActions({run, isRunning}: RunActionsProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useStackNavigation();
+  const resumeSetupRun = useAppStore(state => state.resumeSetupRun);
+  const finishSetupRun = useAppStore(state => state.finishSetupRun);
+  const closeSetupRun = useAppStore(state => state.closeSetupRun);
+  const {runGuarded, guardDialog} = useTransferGuard();
+  const [isAsking, setIsAsking] = useState(false);
+  const queuedCount = countRows(run, 'queued');
+
+  if (run.isFinished) {
+    return (
+      <BottomBar>
+        <BarButton
+          variant="tonal"
+          label={t('siteReport.title')}
+          isDisabled={countRows(run, 'verified') === 0}
+          onPress={() => navigation.navigate('SiteReport', {site: run.site})}
+        />
+        <BarButton
+          label={t('common.done')}
+          onPress={() => {
+            navigation.goBack();
+            closeSetupRun();
+          }}
+        />
+      </BottomBar>
+    );
+  }
+  return (
+    <BottomBar>
+      <BarButton
+        variant="outlined"
+        label={t('setup.finish')}
+        onPress={queuedCount > 0 ? () => setIsAsking(true) : finishSetupRun}
+      />
+      {!isRunning && (
+        <BarButton
+          icon="play"
+          label={t('setup.resume')}
+          onPress={() => runGuarded(resumeSetupRun)}
+        />
+      )}
+      {isAsking && (
+        <AppDialog
+          title={t('setup.finishTitle')}
+          message={t('setup.finishMessage', {count: queuedCount})}
+          confirmLabel={t('setup.finish')}
+          cancelLabel={t('connection.keepGoing')}
+          onConfirm={finishSetupRun}
+          onCancel={() => setIsAsking(false)}
+        />
+      )}
+      {guardDialog}
+    </BottomBar>
+  );
+}

@@ -1,0 +1,103 @@
+import {type Draft, current} from 'immer';
+
+import {getErrorCode} from '@api/errors';
+import type {LightSession} from '@api/light/lightSession';
+import {findFreeNameIndex, formatPatternName} from '@domain/namePattern';
+import {findChangedGroups, splitSettings} from '@domain/settings';
+
+import {getLightValue} from '../lightQueries';
+import type {ApplyResult} from '../slices/settingsSlice';
+import type {AppState, SliceContext} from '../types';
+import {type SetupRun, listNicknamesAtSite} from './setupRun';
+
+function assignNickname(state: Draft<AppState>, lightId: string): void {
+  const run = state.setupRuns.current;
+  const light = state.savedLights[lightId];
+  if (!run?.namePattern || !light || light.nickname) {
+    return;
+  }
+  // current() avoids creating a draft proxy for every saved light.
+  const takenNames = listNicknamesAtSite(
+    current(state.savedLights),
+    light.site,
+  );
+  const index = findFreeNameIndex(
+    run.namePattern,
+    run.nextNameIndex,
+    takenNames,
+  );
+  light.nickname = formatPatternName(run.namePattern, index);
+  run.nextNameIndex = index + 1;
+}
+
+async function applyTemplate(
+  {set, get}: SliceContext,
+  session: LightSession,
+  run: SetupRun,
+): Promise<ApplyResult> {
+  const {lightId} = session;
+  set({setupActivity: {lightId, step: 'connecting'}});
+  const {info} = await session.open();
+  get().recordConnection(info);
+  // Labelled before any write, so that a failed light is in the site report.
+  set(state => {
+    const light = state.savedLights[lightId];
+    if (light) {
+      light.site ||= run.site;
+    }
+  });
+
+  set({setupActivity: {lightId, step: 'reading'}});
+  const target = splitSettings(run.template.settings);
+  const changedGroups = findChangedGroups(
+    await get().readSettings(lightId),
+    target,
+  );
+  // applySettings addresses the light by id, so the session must still be this one.
+  await session.waitForClient();
+
+  set({setupActivity: {lightId, step: 'writing'}});
+  return get().applySettings(lightId, target, changedGroups);
+}
+
+/** Applies the run's template and records the outcome in the light's row. */
+export async function setUpLight(
+  context: SliceContext,
+  session: LightSession,
+  run: SetupRun,
+  pauseSignal: AbortSignal,
+): Promise<void> {
+  const {set, queryClient, services} = context;
+  const {lightId} = session;
+  const {writtenGroups, errorCode} = await applyTemplate(
+    context,
+    session,
+    run,
+  ).catch((error): ApplyResult => ({
+    writtenGroups: [],
+    errorCode: getErrorCode(error),
+  }));
+
+  set(state => {
+    const row = state.setupRuns.current?.rows.find(({id}) => id === lightId);
+    if (!row) {
+      return;
+    }
+    row.writtenGroups = [...new Set([...row.writtenGroups, ...writtenGroups])];
+    // A light that a pause interrupted stays queued.
+    if (pauseSignal.aborted) {
+      return;
+    }
+    row.status = errorCode ? 'failed' : 'verified';
+    row.errorCode = errorCode;
+    if (!errorCode) {
+      row.verifiedAt = new Date().toISOString();
+      row.lacksClock =
+        getLightValue(queryClient, lightId, 'clockDriftSec') === null;
+      assignNickname(state, lightId);
+    }
+  });
+  if (!pauseSignal.aborted) {
+    services.haptics.playFeedback(errorCode ? 'error' : 'success');
+  }
+}

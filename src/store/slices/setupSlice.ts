@@ -1,0 +1,86 @@
+import type {LightIdentity} from '@domain/light';
+
+import {type SetupRun, createSetupRow} from '../setup/setupRun';
+import {type SetupWorker, startSetupWorker} from '../setup/setupWorker';
+import type {SliceContext} from '../types';
+
+interface SetupChoices extends Pick<
+  SetupRun,
+  'template' | 'site' | 'namePattern'
+> {
+  /** The lights of a return visit. Without them, lights are chosen one by one. */
+  chosenLights?: LightIdentity[];
+}
+
+export type SetupStep = 'connecting' | 'reading' | 'writing' | 'blinking';
+
+export interface SetupSlice {
+  /** Not stored, so a run comes back paused after a restart. */
+  isSetupRunning: boolean;
+  setupActivity: {lightId: string; step: SetupStep} | null;
+  startSetupRun(choices: SetupChoices): void;
+  /** Disconnects the connected light. */
+  resumeSetupRun(): void;
+  pauseSetupRun(): void;
+  /** Ends the run and keeps it for its summary. */
+  finishSetupRun(): void;
+  closeSetupRun(): void;
+  /** Chooses a light, or retries a failed one. */
+  queueSetupLight(lightId: string): void;
+  blinkSetupLight(lightId: string): Promise<void>;
+}
+
+export function createSetupSlice(context: SliceContext): SetupSlice {
+  const {set, get} = context;
+  let worker: SetupWorker | null = null;
+
+  return {
+    isSetupRunning: false,
+    setupActivity: null,
+    startSetupRun: ({chosenLights, ...choices}) => {
+      get().pauseSetupRun();
+      const run: SetupRun = {
+        ...choices,
+        nextNameIndex: 0,
+        isReturnVisit: chosenLights !== undefined,
+        isFinished: false,
+        rows: chosenLights?.map(light => createSetupRow(light, 'queued')) ?? [],
+      };
+      set({setupRuns: {current: run}});
+      get().resumeSetupRun();
+    },
+    resumeSetupRun: () => {
+      const run = get().setupRuns.current;
+      if (run && !run.isFinished && !worker) {
+        worker = startSetupWorker(context);
+        set({isSetupRunning: true});
+      }
+    },
+    pauseSetupRun: () => {
+      worker?.stop();
+      worker = null;
+      set({isSetupRunning: false});
+    },
+    finishSetupRun: () => {
+      get().pauseSetupRun();
+      set(({setupRuns}) => {
+        if (setupRuns.current) {
+          setupRuns.current.isFinished = true;
+        }
+      });
+    },
+    closeSetupRun: () => {
+      get().pauseSetupRun();
+      set({setupRuns: {}});
+    },
+    queueSetupLight: lightId =>
+      set(({setupRuns}) => {
+        const row = setupRuns.current?.rows.find(({id}) => id === lightId);
+        if (row) {
+          row.status = 'queued';
+          row.errorCode = null;
+        }
+      }),
+    blinkSetupLight: async lightId => worker?.blinkLight(lightId),
+  };
+}
