@@ -20,20 +20,24 @@ export const MIN_THRESHOLD_GAP_LUX = 5;
 
 export const presetIdSchema = z.literal(PRESETS.map(({id}) => id));
 
+const presetProfileSchema = z.object({
+  profileKind: z.literal('preset'),
+  presetId: presetIdSchema,
+  schedule: z.null(),
+});
+
+const timedProfileSchema = z.object({
+  profileKind: z.literal('timed'),
+  presetId: z.null(),
+  schedule: z
+    .array(segmentSchema)
+    .min(SEGMENT_COUNT_RANGE.min)
+    .max(SEGMENT_COUNT_RANGE.max),
+});
+
 export const profileSchema = z.discriminatedUnion('profileKind', [
-  z.object({
-    profileKind: z.literal('preset'),
-    presetId: presetIdSchema,
-    schedule: z.null(),
-  }),
-  z.object({
-    profileKind: z.literal('timed'),
-    presetId: z.null(),
-    schedule: z
-      .array(segmentSchema)
-      .min(SEGMENT_COUNT_RANGE.min)
-      .max(SEGMENT_COUNT_RANGE.max),
-  }),
+  presetProfileSchema,
+  timedProfileSchema,
 ]);
 
 export const motionSchema = z.object({
@@ -47,13 +51,18 @@ export const ambientSchema = z.object({
   ambientOffLux: createIntegerSchema(OFF_LUX_RANGE),
 });
 
-export const lightSettingsSchema = profileSchema.and(
-  motionSchema.extend(ambientSchema.shape),
-);
+const sensorFields = {...motionSchema.shape, ...ambientSchema.shape};
+const snapshotFields = {...sensorFields, readAt: z.iso.datetime()};
 
-export const settingsSnapshotSchema = lightSettingsSchema.and(
-  z.object({readAt: z.iso.datetime()}),
-);
+export const lightSettingsSchema = z.discriminatedUnion('profileKind', [
+  presetProfileSchema.extend(sensorFields),
+  timedProfileSchema.extend(sensorFields),
+]);
+
+export const settingsSnapshotSchema = z.discriminatedUnion('profileKind', [
+  presetProfileSchema.extend(snapshotFields),
+  timedProfileSchema.extend(snapshotFields),
+]);
 
 export type ProfileSettings = z.infer<typeof profileSchema>;
 export type MotionSettings = z.infer<typeof motionSchema>;

@@ -1,4 +1,4 @@
-import {greatest, group} from 'd3-array';
+import {greatest} from 'd3-array';
 
 import type {Light} from './light';
 import type {SiteGroup} from './savedLights';
@@ -11,7 +11,7 @@ import {
 
 export interface SiteReportRow {
   light: Light;
-  /** Null if the light's settings were never read completely. */
+  /** Null if never read completely. Rows with equal settings share the object. */
   settings: SettingGroups | null;
   differingGroups: SettingGroup[];
   isFlagged: boolean;
@@ -27,23 +27,34 @@ export interface SiteReport {
 
 /** Lists values in a fixed order, because the order of object keys can vary. */
 function buildSettingsKey({profile, motion, ambient}: SettingGroups): string {
-  const segments = profile.schedule?.map(segment =>
-    Object.entries(segment).sort(),
-  );
+  const segments = profile.schedule?.map(segment => [
+    segment.anchor,
+    segment.clockTime,
+    segment.offsetMin,
+    segment.durationMin,
+    segment.brightnessPct,
+  ]);
   return JSON.stringify([profile.presetId, segments, motion, ambient]);
 }
 
 export function buildSiteReport({site, lights}: SiteGroup): SiteReport {
-  const entries = lights.map(light => ({
-    light,
-    settings: light.lastKnownSettings && splitSettings(light.lastKnownSettings),
-  }));
-  const variants = group(
-    entries.flatMap(({settings}) => settings ?? []),
-    buildSettingsKey,
-  );
+  const variants = new Map<
+    string,
+    {settings: SettingGroups; lightCount: number}
+  >();
+  const entries = lights.map(light => {
+    if (!light.lastKnownSettings) {
+      return {light, settings: null};
+    }
+    const settings = splitSettings(light.lastKnownSettings);
+    const key = buildSettingsKey(settings);
+    const variant = variants.get(key) ?? {settings, lightCount: 0};
+    variant.lightCount += 1;
+    variants.set(key, variant);
+    return {light, settings: variant.settings};
+  });
   const commonSettings =
-    greatest(variants.values(), ({length}) => length)?.[0] ?? null;
+    greatest(variants.values(), ({lightCount}) => lightCount)?.settings ?? null;
 
   const rows = entries.map(({light, settings}) => {
     const differingGroups =

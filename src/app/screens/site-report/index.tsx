@@ -20,9 +20,9 @@ import {SPACING} from '@lib/theme';
 import {ScreenHeader} from '../../header';
 import type {StackRouteProps} from '../../types';
 import {ReportSummary} from './components/ReportSummary';
-import {formatRowStatus} from './formatRowStatus';
 import {buildReportCsv} from './reportCsv';
 import {buildReportHtml} from './reportHtml';
+import {formatRowStatus} from './reportText';
 
 /** Uses only characters that every file system accepts. */
 function buildFileName(site: string, extension: string): string {

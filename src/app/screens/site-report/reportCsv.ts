@@ -5,9 +5,12 @@ import Papa from 'papaparse';
 import {formatLightName} from '@domain/light';
 import {formatModelName} from '@domain/models';
 import type {SiteReport, SiteReportRow} from '@domain/siteReport';
-import {formatSettingGroup} from '@lib/format/settings';
 
-import {formatRowStatus} from './formatRowStatus';
+import {
+  type GroupFormatter,
+  createGroupFormatter,
+  formatRowStatus,
+} from './reportText';
 
 /** Without it, Excel reads the file in a legacy code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -37,7 +40,11 @@ function protectText(text: string): string {
   return CONVERTIBLE_TEXT_PATTERN.test(text) ? `'${text}` : text;
 }
 
-function buildCells(t: TFunction, row: SiteReportRow): Cells {
+function buildCells(
+  t: TFunction,
+  row: SiteReportRow,
+  formatGroup: GroupFormatter,
+): Cells {
   const {light} = row;
   const snapshot = light.lastKnownSettings;
   return {
@@ -50,10 +57,10 @@ function buildCells(t: TFunction, row: SiteReportRow): Cells {
       : light.serial,
     // Some locales read "2.3.0" as a date.
     firmware: `v${light.firmwareVersion}`,
+    profile: row.settings ? formatGroup(row.settings, 'profile') : '',
     status: formatRowStatus(t, row),
     ...(snapshot && {
       ...snapshot,
-      profile: formatSettingGroup(t, 'profile', snapshot),
       motionEnabled: snapshot.motionEnabled ? t('common.on') : t('common.off'),
       readAt: format(snapshot.readAt, 'yyyy-MM-dd HH:mm xxx'),
     }),
@@ -61,9 +68,10 @@ function buildCells(t: TFunction, row: SiteReportRow): Cells {
 }
 
 export function buildReportCsv(t: TFunction, {rows}: SiteReport): string {
+  const formatGroup = createGroupFormatter(t);
   const fields = COLUMNS.map(column => t(`siteReport.columns.${column}`));
   const data = rows
-    .map(row => buildCells(t, row))
+    .map(row => buildCells(t, row, formatGroup))
     .map(cells => COLUMNS.map(column => cells[column]));
   // Quoting every cell also protects it where the list separator is a semicolon.
   return BYTE_ORDER_MARK + Papa.unparse({fields, data}, {quotes: true});

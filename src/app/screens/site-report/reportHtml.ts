@@ -9,8 +9,12 @@ import {formatDateTime} from '@lib/format/dates';
 import {formatSettingGroup} from '@lib/format/settings';
 import {joinDetails} from '@lib/format/text';
 
-import {formatRowStatus} from './formatRowStatus';
 import {REPORT_STYLES} from './reportStyles';
+import {
+  type GroupFormatter,
+  createGroupFormatter,
+  formatRowStatus,
+} from './reportText';
 
 /** All text enters the document through this function, which escapes it. */
 function renderText(tagName: string, text: string, className = ''): string {
@@ -50,7 +54,11 @@ function renderCommonSettings(t: TFunction, settings: SettingGroups): string {
   return `${renderText('h2', t('siteReport.commonSettings'))}<table>${rows.join('')}</table>`;
 }
 
-function renderRow(t: TFunction, row: SiteReportRow): string {
+function renderRow(
+  t: TFunction,
+  row: SiteReportRow,
+  formatGroup: GroupFormatter,
+): string {
   const {light, settings, differingGroups, isFlagged} = row;
   const readAt = light.lastKnownSettings?.readAt;
   const identity = [
@@ -64,9 +72,7 @@ function renderRow(t: TFunction, row: SiteReportRow): string {
   const settingCells = SETTING_GROUPS.map(group =>
     renderText(
       'td',
-      settings
-        ? formatSettingGroup(t, group, settings[group])
-        : t('common.noValue'),
+      settings ? formatGroup(settings, group) : t('common.noValue'),
       differingGroups.includes(group) ? 'flag' : '',
     ),
   );
@@ -79,6 +85,7 @@ function renderRow(t: TFunction, row: SiteReportRow): string {
 }
 
 export function buildReportHtml(t: TFunction, report: SiteReport): string {
+  const formatGroup = createGroupFormatter(t);
   const headings = [
     t('siteReport.columns.name'),
     t('siteReport.columns.firmware'),
@@ -101,7 +108,7 @@ export function buildReportHtml(t: TFunction, report: SiteReport): string {
   ${renderText('h2', t('siteReport.lightsLabel'))}
   <table>
     <thead><tr>${headings.join('')}</tr></thead>
-    <tbody>${report.rows.map(row => renderRow(t, row)).join('')}</tbody>
+    <tbody>${report.rows.map(row => renderRow(t, row, formatGroup)).join('')}</tbody>
   </table>
   ${renderText('footer', t('siteReport.footnote'))}
 </body>
