@@ -2,16 +2,48 @@ import {FAULT_SWITCHES} from './faultSwitches';
 import type {Simulation} from './simulation';
 import {SimulatedLight} from './simulator/SimulatedLight';
 import {SimulatedRadio} from './simulator/SimulatedRadio';
-import type {LightOptions} from './simulator/lightState';
+import {type LightOptions, createLogSource} from './simulator/lightState';
 import {buildManufacturerData} from './simulator/wire';
 
 const DEFAULT_LIGHTS: LightOptions[] = [
-  {model: 'M3', serial: '24100417', rssi: -52},
-  {model: 'M4', serial: '24105522', rssi: -63, version: '1.9.2'},
-  {model: 'M5', serial: '24101186', rssi: -68, version: '3.0.4', battV: 12.2},
+  {
+    model: 'M3',
+    serial: '24100417',
+    rssi: -52,
+    createLog: createLogSource({fault: 'chargeDropped'}),
+  },
+  {
+    model: 'M4',
+    serial: '24105522',
+    rssi: -63,
+    createLog: createLogSource({fault: 'strayLight'}),
+    version: '1.9.2',
+  },
+  {
+    model: 'M5',
+    serial: '24101186',
+    rssi: -68,
+    createLog: createLogSource({fault: 'highConsumption'}),
+    version: '3.0.4',
+    battV: 12.2,
+  },
   {model: 'M1', serial: '24107730', rssi: -77, version: '1.4.0', battV: 13.1},
-  {model: 'M2', serial: '24103051', rssi: -81, version: '1.6.1', battV: 12.9},
-  {model: 'M6', serial: '24109204', rssi: -92, version: '2.9.0', battV: 12.4},
+  {
+    model: 'M2',
+    serial: '24103051',
+    rssi: -81,
+    createLog: createLogSource({fault: 'lowTemperatureLockout'}),
+    version: '1.6.1',
+    battV: 12.9,
+  },
+  {
+    model: 'M6',
+    serial: '24109204',
+    rssi: -92,
+    createLog: createLogSource({fault: 'batteryCapacityLoss'}),
+    version: '2.9.0',
+    battV: 12.4,
+  },
 ];
 
 /** Forty identical poles, then a neighbour's light. */

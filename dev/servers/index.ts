@@ -21,7 +21,9 @@ async function listenForApp(
 export async function startDevServers(): Promise<void> {
   const inbox = await startSmtpInbox();
   const relayConfig = parseConfig(buildRelayEnvironment(inbox.port));
-  await listenForApp(await createRelay(relayConfig), DEV_PORTS.relay);
+  const relay = await createRelay(relayConfig);
+  relay.log.level = 'warn';
+  await listenForApp(relay, DEV_PORTS.relay);
   await listenForApp(createUpdateServer(), DEV_PORTS.updateServer);
   await createInboxSite(inbox.messages).listen({port: DEV_PORTS.inbox});
 }

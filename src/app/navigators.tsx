@@ -16,6 +16,7 @@ import {ConnectingScreen} from './screens/connecting';
 import {FirmwareScreen} from './screens/firmware';
 import {FirmwareLibraryScreen} from './screens/firmware-library';
 import {HistoryScreen} from './screens/history';
+import {LogReportScreen} from './screens/log-report';
 import {LogsScreen} from './screens/logs';
 import {MotionScreen} from './screens/motion';
 import {OverviewScreen} from './screens/overview';
@@ -91,18 +92,21 @@ export function AppNavigator(): ReactElement {
   const lightId = useConnectedLightId();
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          // A full-screen back gesture would compete with sliders and charts.
+          fullScreenGestureEnabled: false,
+        }}>
         <Stack.Screen name="Main" component={DrawerNavigator} />
         <Stack.Screen name="Connecting" component={ConnectingScreen} />
+        <Stack.Screen name="LogReport" component={LogReportScreen} />
         <Stack.Screen name="SetupChoices" component={SetupChoicesScreen} />
         <Stack.Screen name="SetupChecklist" component={SetupChecklistScreen} />
         <Stack.Screen name="SetupRun" component={SetupRunScreen} />
         <Stack.Screen name="SiteReport" component={SiteReportScreen} />
         {lightId && (
-          // A full-screen back gesture would compete with the sliders.
-          <Stack.Group
-            navigationKey={lightId}
-            screenOptions={{fullScreenGestureEnabled: false}}>
+          <Stack.Group navigationKey={lightId}>
             <Stack.Screen name="Profile" component={ProfileScreen} />
             <Stack.Screen name="Schedule" component={ScheduleScreen} />
             <Stack.Screen name="Segment" component={SegmentScreen} />

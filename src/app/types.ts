@@ -6,6 +6,7 @@ import type {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {LightIdentity} from '@domain/light';
+import type {LogFile} from '@domain/logFile';
 import type {LightSettings} from '@domain/settings';
 import type {Template} from '@domain/template';
 
@@ -39,6 +40,7 @@ export type StackRoutes = {
   SetupChoices: {templateId?: string};
   SetupChecklist: {site: string; template: Template};
   SetupRun: undefined;
+  LogReport: {log: LogFile};
   SiteReport: {site: string};
 };
 

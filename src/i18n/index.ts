@@ -6,6 +6,7 @@ import {errors} from './en/errors';
 import {firmware} from './en/firmware';
 import {lights} from './en/lights';
 import {logs} from './en/logs';
+import {report} from './en/report';
 import {settings} from './en/settings';
 import {sites} from './en/sites';
 
@@ -16,6 +17,7 @@ const translation = {
   ...logs,
   ...firmware,
   ...sites,
+  ...report,
   ...settings,
   errors,
 };

@@ -28,6 +28,9 @@ export const common = {
     percentSymbol: '%',
     seconds: '{{value}} s',
     volts: '{{value}} V',
+    voltSymbol: 'V',
+    wattHours: '{{value}} Wh',
+    celsius: '{{value}} °C',
   },
   dates: {
     today: 'Today, {{time}}',

@@ -7,14 +7,14 @@ import {AppIcon} from './AppIcon';
 import {AppText} from './AppText';
 import {Row} from './Row';
 
-export interface ChoiceProps<Value extends string> {
+export interface ChoiceProps<Value extends string | number> {
   options: {value: Value; label: string}[];
   value: Value;
   onChange: (value: Value) => void;
 }
 
 /** Paper's SegmentedButtons are 40 dp high, below the touch target size. */
-export function SegmentedChoice<Value extends string>({
+export function SegmentedChoice<Value extends string | number>({
   options,
   value,
   onChange,

@@ -1,3 +1,4 @@
+import {utcFormat} from 'd3-time-format';
 import {format} from 'date-fns/format';
 import {isToday} from 'date-fns/isToday';
 import {isYesterday} from 'date-fns/isYesterday';
@@ -20,4 +21,14 @@ export function formatRecentDate(t: TFunction, timestamp: string): string {
     return t('dates.yesterday', {time: formatTime(timestamp)});
   }
   return format(timestamp, 'd MMM yyyy');
+}
+
+// `localMs` is a light's wall-clock time, so the phone's time zone must not apply.
+
+export function formatLightDate(localMs: number): string {
+  return utcFormat('%-d %b')(new Date(localMs));
+}
+
+export function formatLightDateTime(localMs: number): string {
+  return utcFormat('%-d %b %Y, %H:%M')(new Date(localMs));
 }

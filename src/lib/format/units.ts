@@ -53,3 +53,7 @@ export function formatSeconds(t: TFunction, seconds: number): string {
     ? t('units.seconds', {value: seconds})
     : formatMinutes(t, Math.round(seconds / 60));
 }
+
+export function formatTemperature(t: TFunction, tempC: number): string {
+  return t('units.celsius', {value: formatSignedNumber(tempC)});
+}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {TouchableRipple} from 'react-native-paper';
 
 import type {LogFile} from '@domain/logFile';
 import type {IconName} from '@lib/components/AppIcon';
@@ -12,6 +13,8 @@ import {joinDetails} from '@lib/format/text';
 import {formatFileSize} from '@lib/format/units';
 import {SPACING, type Tone} from '@lib/theme';
 
+import {useStackNavigation} from '../../../useStackNavigation';
+
 const STATE_CHIPS: Record<LogFile['sendState'], {tone: Tone; icon?: IconName}> =
   {
     unsent: {tone: 'neutral'},
@@ -22,8 +25,12 @@ const STATE_CHIPS: Record<LogFile['sendState'], {tone: Tone; icon?: IconName}> =
 
 export function LogSummary({log}: {log: LogFile}): ReactElement {
   const {t} = useTranslation();
+  const navigation = useStackNavigation();
   return (
-    <View style={styles.summary}>
+    <TouchableRipple
+      role="button"
+      onPress={() => navigation.navigate('LogReport', {log})}
+      style={styles.summary}>
       <Row gap="xs" canWrap>
         <View style={styles.text}>
           <AppText variant="titleMedium">{log.lightName}</AppText>
@@ -33,13 +40,16 @@ export function LogSummary({log}: {log: LogFile}): ReactElement {
               formatFileSize(t, log.sizeBytes),
             )}
           </AppText>
+          <AppText variant="titleSmall" color="primary">
+            {t('report.open')}
+          </AppText>
         </View>
         <StatusChip
           {...STATE_CHIPS[log.sendState]}
           label={t(`logs.state.${log.sendState}`)}
         />
       </Row>
-    </View>
+    </TouchableRipple>
   );
 }
 
