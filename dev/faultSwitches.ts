@@ -4,7 +4,7 @@ import type {Simulation, UpdateServerFault} from './simulation';
 import type {LightFaults} from './simulator/faults';
 import type {LightState} from './simulator/lightState';
 
-export interface FaultSwitch {
+interface FaultSwitch {
   label: string;
   isOn(simulation: Simulation): boolean;
   setOn(simulation: Simulation, isOn: boolean): void;

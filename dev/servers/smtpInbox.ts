@@ -9,7 +9,7 @@ export interface InboxMessage {
   mail: ParsedMail;
 }
 
-export interface SmtpInbox {
+interface SmtpInbox {
   port: number;
   messages: InboxMessage[];
   close(): Promise<void>;

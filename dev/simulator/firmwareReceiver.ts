@@ -36,13 +36,13 @@ interface PartialImage extends ReceivedImage {
   lastGapIndex: number | null;
 }
 
-export interface FirmwareEvents {
+interface FirmwareEvents {
   notifyStatus(status: {ack: number} | {nack: number}): void;
   dropLink(): void;
   bootImage(image: ReceivedImage): void;
 }
 
-export interface FirmwareReceiver {
+interface FirmwareReceiver {
   startUpdate(request: WireRequest): WireReply;
   receiveChunk(value: Uint8Array): void;
   commitUpdate(crc: unknown): WireReply;

@@ -15,14 +15,14 @@ import {
 const TELEMETRY_INTERVAL_MS = 2000;
 const HANG_DURATION_MS = 60 * 60_000;
 
-export interface GattServerEvents {
+interface GattServerEvents {
   onNotificationReady(): void;
   dropLink(): void;
   bootImage(image: ReceivedImage): void;
 }
 
 /** The light's side of one connection. */
-export interface GattServer {
+interface GattServer {
   /** Returns the time until the light acknowledges the write. */
   writeCommand(value: Uint8Array): number;
   readReply(): Uint8Array;

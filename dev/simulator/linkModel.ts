@@ -15,14 +15,14 @@ export interface Message {
   isLost?: boolean;
 }
 
-export interface LinkEndpoints {
+interface LinkEndpoints {
   /** Returns the light's next notification, if it has one. */
   takeNotification(): Message | undefined;
   deliverNotification(message: Message): void;
   deliverWrite(message: Message): void;
 }
 
-export interface LinkModel {
+interface LinkModel {
   /** Calls `onArrival` at the light, and resolves when the response is back. */
   sendRequest(roundTripCount: number, onArrival?: () => void): Promise<void>;
   /** Resolves when the phone has room to queue the message. */

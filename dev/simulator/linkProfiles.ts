@@ -1,4 +1,4 @@
-export interface LinkTiming {
+interface LinkTiming {
   intervalMs: number;
   /** Packets that each direction carries in one connection event. */
   packetsPerEvent: number;

@@ -26,7 +26,7 @@ const rangesSchema = z
     ),
   );
 
-export interface LogStreamer {
+interface LogStreamer {
   openLog(): WireReply;
   readLog(ranges: unknown): WireReply;
   closeLog(): WireReply;

@@ -4,7 +4,7 @@ import {type SendMailOptions, createTransport} from 'nodemailer';
 const SMTP_TIMEOUT_MS = 15_000;
 
 /** Resolves after the SMTP server has accepted the message. */
-export type SendMail = (mail: SendMailOptions) => Promise<void>;
+type SendMail = (mail: SendMailOptions) => Promise<void>;
 
 export function createSmtpSender(smtpUrl: string): SendMail {
   // Nodemailer's own URL parser would let a query parameter switch TLS off.

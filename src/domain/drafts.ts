@@ -23,7 +23,6 @@ export const lightDraftsSchema = draftValuesSchema.partial().extend({
 
 export type DraftValues = z.infer<typeof draftValuesSchema>;
 export type DraftKind = keyof DraftValues;
-export type LightDrafts = z.infer<typeof lightDraftsSchema>;
 
 export const DRAFT_KINDS: readonly DraftKind[] =
   draftValuesSchema.keyof().options;

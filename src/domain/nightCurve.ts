@@ -8,7 +8,7 @@ import {getPreset} from './presets';
 import type {Segment} from './segment';
 import type {ProfileSettings} from './settings';
 
-export interface CurveStep extends Interval {
+interface CurveStep extends Interval {
   brightnessPct: number;
 }
 

@@ -15,7 +15,7 @@ import {
   sumDurations,
 } from './segment';
 
-export interface SegmentOverlap {
+interface SegmentOverlap {
   /** Index of the segment that is later in the list. */
   segmentIndex: number;
   otherIndex: number;

@@ -65,7 +65,7 @@ export const settingsSnapshotSchema = z.discriminatedUnion('profileKind', [
 ]);
 
 export type ProfileSettings = z.infer<typeof profileSchema>;
-export type MotionSettings = z.infer<typeof motionSchema>;
+type MotionSettings = z.infer<typeof motionSchema>;
 export type AmbientSettings = z.infer<typeof ambientSchema>;
 export type LightSettings = z.infer<typeof lightSettingsSchema>;
 export type SettingsSnapshot = z.infer<typeof settingsSnapshotSchema>;

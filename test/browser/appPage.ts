@@ -1,7 +1,7 @@
 import {type Page, test as baseTest, expect} from '@playwright/test';
 
 /** The user's actions on the browser preview. */
-export class AppPage {
+class AppPage {
   constructor(readonly page: Page) {}
 
   async open(scenario = 'default') {

@@ -48,7 +48,7 @@ export function applyEvent(event: () => unknown) {
   });
 }
 
-export function waitForAssertion<T>(assertion: () => T) {
+function waitForAssertion<T>(assertion: () => T) {
   return waitFor(assertion, WAIT_OPTIONS);
 }
 

@@ -95,3 +95,18 @@ describe('storage failures', () => {
     expect(await findText('6 lights in range')).toBeOnTheScreen();
   });
 });
+
+describe('a rendering error', () => {
+  it('shows the crash screen, whose Restart returns to Scan', async () => {
+    const logError = jest.spyOn(console, 'error').mockImplementation();
+    const {runtime} = await renderApp();
+    await applyEvent(() => runtime.store.setState({nearbyLights: null}));
+    await findText('Something went wrong');
+    logError.mockRestore();
+
+    await applyEvent(() => runtime.store.setState({nearbyLights: []}));
+    await pressButton('Restart');
+
+    expect(await findText('6 lights in range')).toBeOnTheScreen();
+  });
+});

@@ -1,6 +1,8 @@
+import {expect} from '@playwright/test';
 import path from 'node:path';
 
 import {test as appTest} from '../browser/appPage';
+import {findInaccessibleControls} from './accessibility';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const ANIMATION_DURATION_MS = 400;
@@ -27,6 +29,7 @@ export const test = appTest.extend({
     runTest(async name => {
       await page.mouse.move(0, 0);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
+      expect.soft(await findInaccessibleControls(page), name).toEqual([]);
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`),
       });

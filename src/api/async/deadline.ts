@@ -1,7 +1,7 @@
 import {AppError, type ErrorCode} from '../errors';
 import {assertNotAborted, rejectOnAbort, watchAbort} from './abort';
 
-export interface DeadlineOptions {
+interface DeadlineOptions {
   /** Names the operation in the error message. */
   operation: string;
   timeoutMs: number;

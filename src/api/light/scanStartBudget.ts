@@ -2,7 +2,7 @@
 const MAX_START_COUNT = 5;
 export const SCAN_START_WINDOW_MS = 31_000;
 
-export interface ScanStartBudget {
+interface ScanStartBudget {
   recordStart(): void;
   /** Returns the time until the next start is allowed; 0 if it is allowed now. */
   getStartDelayMs(): number;

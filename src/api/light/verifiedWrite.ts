@@ -13,7 +13,7 @@ import {
 import type {LightSession} from './lightSession';
 import {readClockDriftSec, readValue} from './readValue';
 
-export interface WriteResult<Value> {
+interface WriteResult<Value> {
   isAccepted: boolean;
   /** The value that the light reported in the read-back. */
   actualValue: Value;

@@ -64,7 +64,7 @@ export function ScreenHeader({
             </AppText>
           ) : null}
         </RowBody>
-        {children}
+        {children || <View style={styles.trailingSpace} />}
       </Row>
       <GlobalNotices />
     </View>
@@ -73,5 +73,6 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   bar: {minHeight: 68, paddingHorizontal: SPACING.xs, columnGap: 0},
-  titles: {paddingHorizontal: SPACING.xs},
+  titles: {paddingLeft: SPACING.xs},
+  trailingSpace: {width: SPACING.md},
 });

@@ -26,7 +26,8 @@ export const app = {
     offlineMessage:
       'Only fetching firmware and sending logs need the internet.',
     privacyTitle: 'No account, no tracking',
-    privacyMessage: 'Duskline sends nothing until you tap Send or Share.',
+    privacyMessage:
+      'Your data stays on this phone until you tap Send or Share.',
     modelsTitle: 'Supported lights',
     modelsMessage: 'They work out of the box. Use Duskline to adjust them.',
   },

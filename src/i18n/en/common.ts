@@ -16,13 +16,14 @@ export const common = {
   },
   units: {
     dbm: '{{value}} dBm',
-    hours: '{{value}} h',
-    hoursAndMinutes: '{{hours}} h {{minutes}} min',
+    // A no-break space keeps a duration on one line.
+    hours: '{{value}}\u00A0h',
+    hoursAndMinutes: '{{hours}}\u00A0h {{minutes}}\u00A0min',
     bytes: '{{value}} B',
     kilobytes: '{{value}} kB',
     lux: '{{value}} lux',
     luxSymbol: 'lux',
-    minutes: '{{value}} min',
+    minutes: '{{value}}\u00A0min',
     minutesSymbol: 'min',
     percent: '{{value}}%',
     percentSymbol: '%',

@@ -20,7 +20,7 @@ import {ChartLabel, LABEL_CHARACTER_WIDTH} from './ChartLabel';
 import {StepLine} from './StepLine';
 
 export const NIGHT_GRAPH_HEIGHT = 136;
-const PLOT_TOP = 22;
+const PLOT_TOP = 26;
 const PLOT_BOTTOM = 114;
 const AXIS_LABEL_Y = NIGHT_GRAPH_HEIGHT - 3;
 const TICK_TIMES = ['21:00', '00:00', '03:00'];

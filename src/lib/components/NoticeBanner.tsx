@@ -15,7 +15,7 @@ import {AppIcon, type IconName} from './AppIcon';
 import {AppText} from './AppText';
 import {Row, RowBody} from './Row';
 
-export interface NoticeAction {
+interface NoticeAction {
   label: string;
   onPress: () => void;
 }
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 210,
+    flexBasis: 190,
     paddingLeft: SPACING.lg,
     padding: SPACING.md,
   },

@@ -48,6 +48,6 @@ export function ProgressPanel({
 }
 
 const styles = StyleSheet.create({
-  readout: {marginBottom: SPACING.xs},
+  readout: {marginBottom: SPACING.sm},
   details: {marginTop: SPACING.md},
 });

@@ -18,7 +18,11 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactElement {
   return (
     <Row isSpread style={styles.header}>
-      <AppText role="heading" variant="titleSmall" color="onSurfaceVariant">
+      <AppText
+        role="heading"
+        variant="titleSmall"
+        color="onSurfaceVariant"
+        style={children ? styles.titleBesideAction : null}>
         {title}
       </AppText>
       {detail ? (
@@ -33,4 +37,5 @@ export function SectionHeader({
 
 const styles = StyleSheet.create({
   header: {paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs},
+  titleBesideAction: {paddingVertical: SPACING.md},
 });

@@ -62,6 +62,7 @@ export function TextField<Values extends FieldValues>({
         error={fieldState.invalid}
         outlineStyle={styles.outline}
         style={[styles.input, inputProps.multiline && styles.multiline]}
+        contentStyle={inputProps.multiline && styles.multilineContent}
         {...inputProps}
       />
       {fieldState.invalid && shownError ? (
@@ -82,6 +83,12 @@ export function TextField<Values extends FieldValues>({
 const useStyles = createStylesHook(({colors}) => ({
   input: {backgroundColor: colors.surface},
   multiline: {minHeight: 120, maxHeight: 180},
+  // Keeps scrolled text clear of the label and the outline.
+  multilineContent: {
+    marginVertical: SPACING.md,
+    paddingTop: 0,
+    paddingBottom: 0,
+  },
   outline: {borderRadius: RADII.tile},
   counter: {alignSelf: 'flex-end', marginTop: SPACING.xs},
 }));

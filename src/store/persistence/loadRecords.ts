@@ -10,7 +10,7 @@ import {buildKeyPrefix, parseRecord} from './recordFormat';
 /** AsyncStorage's multiGet takes quadratic time in the number of keys. */
 const READ_BATCH_SIZE = 250;
 
-export interface LoadedRecords {
+interface LoadedRecords {
   persistedState: PersistedState;
   /** The stored values that did not parse, by key. They stay in storage. */
   unreadableValues: Map<string, string>;

@@ -12,7 +12,7 @@ interface SetupChoices extends Pick<
   chosenLights?: LightIdentity[];
 }
 
-export type SetupStep = 'connecting' | 'reading' | 'writing' | 'blinking';
+type SetupStep = 'connecting' | 'reading' | 'writing' | 'blinking';
 
 export interface SetupSlice {
   /** Not stored, so a run comes back paused after a restart. */

@@ -4,7 +4,7 @@ import type {ErrorCode} from '@api/errors';
 
 import type {SliceContext} from '../types';
 
-export interface SnackbarMessage {
+interface SnackbarMessage {
   textKey: ParseKeys;
   values?: Record<string, string | number>;
   action?: {labelKey: ParseKeys; onPress: () => void};

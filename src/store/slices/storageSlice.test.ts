@@ -1,3 +1,4 @@
+import storageV1 from '../../../test/fixtures/storage-v1.json';
 import {
   LIGHT_ID,
   TestApp,
@@ -18,6 +19,19 @@ function createAppWithValues(valuesByKey) {
 }
 
 describe('storage', () => {
+  it.each(Object.entries(storageV1))(
+    'loads %s of format version 1 whole',
+    async (key, envelope) => {
+      const [, collectionName, id] = key.split('/');
+
+      const app = await createAppWithValues({
+        [key]: JSON.stringify(envelope),
+      }).start();
+
+      expect(app.state[collectionName][id]).toEqual(envelope.record);
+    },
+  );
+
   it('restores an invalid draft after a restart', async () => {
     const app = await startConnectedApp();
     const values = {ambientOnLux: ' 2x', ambientOffLux: '9999'};

@@ -16,8 +16,8 @@ import type {
   LightConnection,
   LightTransport,
 } from '../../types';
-import {createBleConnection} from './bleConnection';
 import {hasBleErrorCode, wrapBleError} from './bleErrors';
+import {createDeviceConnection} from './deviceConnection';
 
 const TRANSIENT_RETRY_DELAY_MS = 300;
 const CANCEL_TIMEOUT_MS = 2000;
@@ -81,7 +81,7 @@ export function createBleConnector(
     try {
       const device = await connectDevice(peripheralId, options);
       assertNotAborted(options.signal);
-      const connection = createBleConnection(getManager(), device, () =>
+      const connection = createDeviceConnection(getManager(), device, () =>
         enqueueTask(() => cancelConnection(peripheralId)),
       );
       watchAbort(options.signal, () => void connection.disconnect());

@@ -9,9 +9,9 @@ import {ignoreError} from '../../errors';
 import {SERVICE_UUID} from '../../protocol/gatt';
 import type {LightTransport, ScanListener, Unsubscribe} from '../../types';
 import {createAdapterStateMonitor} from './adapterStateMonitor';
-import {decodeBase64} from './bleConnection';
 import {createBleConnector} from './bleConnector';
 import {hasBleErrorCode, wrapBleError} from './bleErrors';
+import {decodeBase64} from './deviceConnection';
 
 /** Core Bluetooth reports this value when the RSSI is not available. */
 const UNAVAILABLE_RSSI = 127;

@@ -12,7 +12,7 @@ import {formatLightDate} from '@lib/format/dates';
 const MAX_LINE_POINT_COUNT = 440;
 const MAX_MARKER_COUNT = 60;
 
-export interface BatteryPoint {
+interface BatteryPoint {
   /** Nights from the chart's start. A clock jump cannot distort this axis. */
   position: number;
   row: LogRow;

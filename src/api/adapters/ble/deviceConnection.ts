@@ -28,7 +28,7 @@ function encodeBase64(value: Uint8Array): string {
 }
 
 /** Wraps a connected device. `releaseDevice` cancels the native connection. */
-export function createBleConnection(
+export function createDeviceConnection(
   manager: BleManager,
   device: Device,
   releaseDevice: () => Promise<void>,
