@@ -72,6 +72,8 @@ module.exports = {
       'react-native-ble-plx',
       {
         neverForLocation: true,
+        // Lets a transfer continue on iOS during a call or with the phone locked.
+        modes: ['central'],
         bluetoothAlwaysPermission:
           'Duskline uses Bluetooth to find your solar lights, change their settings and update them.',
       },

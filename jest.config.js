@@ -8,7 +8,6 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   'standard-navigation',
-  'color',
   'immer',
   'd3-',
   'internmap',

@@ -15,6 +15,7 @@ import {RuntimeContext} from '@lib/hooks/useAppStore';
 import {DARK_THEME, LIGHT_THEME} from '@lib/theme';
 import type {AppRuntime} from '@store/types';
 
+import {DialogBackground} from './DialogBackground';
 import {StartupGate} from './StartupGate';
 import {AppNavigator} from './navigators';
 import {CrashScreen} from './screens/failure';
@@ -35,7 +36,9 @@ export function App({runtime}: {runtime: AppRuntime}): ReactElement {
                   <StatusBar style="auto" />
                   <StartupGate>
                     <ErrorBoundary FallbackComponent={CrashScreen}>
-                      <AppNavigator />
+                      <DialogBackground>
+                        <AppNavigator />
+                      </DialogBackground>
                       <SnackbarHost />
                     </ErrorBoundary>
                   </StartupGate>

@@ -35,7 +35,7 @@ function wrapMinute(minute: number): number {
 
 /** Converts `HH:mm` to an axis minute. */
 export function parseClockTime(clockTime: string): number {
-  const {hours, minutes} = splitClockTime(clockTime);
+  const [hours = 0, minutes = 0] = clockTime.split(':').map(Number);
   return wrapMinute(hours * 60 + minutes - NOON_MIN);
 }
 
@@ -45,16 +45,20 @@ export function formatClockTime(axisMinute: number): string {
   return buildClockTime(Math.floor(minuteOfDay / 60), minuteOfDay % 60);
 }
 
-export function buildClockTime(hours: number, minutes: number): string {
+function buildClockTime(hours: number, minutes: number): string {
   return [hours, minutes].map(part => String(part).padStart(2, '0')).join(':');
 }
 
-export function splitClockTime(clockTime: string): {
-  hours: number;
-  minutes: number;
-} {
-  const [hours = 0, minutes = 0] = clockTime.split(':').map(Number);
-  return {hours, minutes};
+/** Converts a typed 24-hour time such as "7", "0730" or "7.30" to `HH:mm`. */
+export function normalizeClockTime(text: string): string | null {
+  const match = /^(\d{1,2})(?:[:.,h ]?([0-5]\d))?$/.exec(text.trim());
+  if (!match) {
+    return null;
+  }
+  const minuteOfDay = Number(match[1]) * 60 + Number(match[2] ?? 0);
+  return minuteOfDay <= MINUTES_PER_DAY
+    ? formatClockTime(minuteOfDay - NOON_MIN)
+    : null;
 }
 
 function resolveAnchor(segment: Segment, night: Night): number | null {

@@ -12,7 +12,7 @@ export const ANCHORS = ['dusk', 'clock', 'dawn'] as const;
 
 export type Anchor = (typeof ANCHORS)[number];
 
-export const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 /** Checks the shape only, so that an invalid draft can be stored. */
 export const draftSegmentSchema = z.object({

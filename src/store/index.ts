@@ -12,6 +12,7 @@ import {createEmptyPersistedState} from './persistence/persistedState';
 import {createConnectionSlice} from './slices/connectionSlice';
 import {createDraftsSlice} from './slices/draftsSlice';
 import {createFirmwareSlice} from './slices/firmwareSlice';
+import {createLayoutSlice} from './slices/layoutSlice';
 import {createLogDownloadSlice} from './slices/logDownloadSlice';
 import {createLogSendingSlice} from './slices/logSendingSlice';
 import {createLogsSlice} from './slices/logsSlice';
@@ -74,6 +75,7 @@ export function startAppRuntime(services: AppServices): AppRuntime {
         ...createUpdateSlice(context),
         ...createSetupSlice(context),
         ...createTemplatesSlice(context),
+        ...createLayoutSlice(context),
         ...createSavedLightsSlice(context),
         ...createScanSlice(context),
         ...createSettingsSlice(context),

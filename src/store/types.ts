@@ -12,6 +12,7 @@ import type {PersistedState} from './persistence/persistedState';
 import type {ConnectionSlice} from './slices/connectionSlice';
 import type {DraftsSlice} from './slices/draftsSlice';
 import type {FirmwareSlice} from './slices/firmwareSlice';
+import type {LayoutSlice} from './slices/layoutSlice';
 import type {LogDownloadSlice} from './slices/logDownloadSlice';
 import type {LogSendingSlice} from './slices/logSendingSlice';
 import type {LogsSlice} from './slices/logsSlice';
@@ -36,6 +37,7 @@ export type AppState = PersistedState &
   UpdateSlice &
   SetupSlice &
   TemplatesSlice &
+  LayoutSlice &
   SavedLightsSlice &
   ScanSlice &
   SettingsSlice &

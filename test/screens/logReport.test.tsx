@@ -34,7 +34,7 @@ describe('Log report', () => {
     await findText('No problem found');
 
     fireEvent(
-      screen.getByRole('slider', {name: 'Battery'}),
+      screen.getByRole('adjustable', {name: 'Battery'}),
       'accessibilityAction',
       {nativeEvent: {actionName: 'increment'}},
     );

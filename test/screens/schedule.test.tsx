@@ -51,6 +51,17 @@ describe('Schedule Editor', () => {
     expect(getButton('2 · At dusk')).toBeOnTheScreen();
   });
 
+  it('accepts a clock time typed without a colon', async () => {
+    await openEditor(1);
+    await pressButton('1 · At dusk');
+
+    await pressControl('radio', 'Clock');
+    await enterText('Clock time', '2230');
+    await pressButton('Done');
+
+    expect(getButton('1 · At 22:30')).toBeOnTheScreen();
+  });
+
   it('deletes a segment', async () => {
     await openEditor(2);
     await pressButton('1 · At dusk');

@@ -142,7 +142,7 @@ describe('Ambient Thresholds', () => {
     await openThresholds();
 
     fireEvent(
-      screen.getByRole('slider', {name: 'On below slider'}),
+      screen.getByRole('adjustable', {name: 'On below slider'}),
       'accessibilityAction',
       {
         nativeEvent: {actionName: 'increment'},

@@ -71,10 +71,9 @@ test('segment form and invalid schedule', async ({app, captureState}) => {
   await app.pressButton(/^2 · /);
   await app.selectOption('Clock');
   await captureState('schedule-segment-form');
-  await app.pressButton(/^Clock time/);
-  await captureState('schedule-time-picker');
-  await app.pressButton('Cancel');
-  await app.getField('Offset').fill('-60');
+  await app.getField('Clock time').fill('2500');
+  await captureState('schedule-segment-invalid');
+  await app.getField('Clock time').fill('2100');
   await app.pressButton('Done');
   await captureState('schedule-invalid');
   await app.pressButton('Back');

@@ -78,7 +78,7 @@ export const settings = {
     startsAt: 'Starts at',
     clockTime: 'Clock time',
     clockTimeDescription: 'On the light’s clock',
-    setTime: 'Set time',
+    invalidTime: 'Enter a 24-hour time, such as 2230',
     offset: 'Offset',
     offsetDescription: 'Minus starts earlier',
     duration: 'Duration',

@@ -1,10 +1,11 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Dialog, Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useAppStore} from '../hooks/useAppStore';
 import {RADII, SPACING} from '../theme';
 import {ActionButton} from './ActionButton';
 import {AppText} from './AppText';
@@ -44,6 +45,8 @@ export function AppDialog({
   const marginBottom = Math.max(0, keyboardHeight - insets.bottom);
   const maxHeight =
     height - insets.top - insets.bottom - marginBottom - SPACING.lg;
+  const registerOpenDialog = useAppStore(state => state.registerOpenDialog);
+  useEffect(() => registerOpenDialog(), [registerOpenDialog]);
 
   return (
     <Portal>

@@ -10,29 +10,35 @@ import {
   type KeyboardTypeOptions,
   Platform,
   Pressable,
-  TextInput,
+  StyleSheet,
+  type TextInput,
   useWindowDimensions,
 } from 'react-native';
 
 import {clampToRange} from '@domain/range';
 
 import {formatSignedNumber} from '../format/units';
-import {
-  DISABLED_OPACITY,
-  MIN_TOUCH_SIZE,
-  SPACING,
-  TYPE_SCALE,
-  createStylesHook,
-  useAppTheme,
-} from '../theme';
+import {DISABLED_OPACITY, SPACING} from '../theme';
 import {AppText} from './AppText';
 import {FieldError} from './FieldError';
 import {FieldHeading, ValueBox} from './FieldHeading';
+import {PlainInput} from './PlainInput';
 import {SurfaceCard} from './SurfaceCard';
 import {ValueSlider, type ValueSliderOptions} from './ValueSlider';
 
-/** Fits four characters of the readout font at text scale 1. */
-const INPUT_WIDTH = 56;
+/** Converts between the typed text and the slider's value. */
+export interface TextFormat {
+  parse: (text: string) => number;
+  format: (value: number) => string;
+  /** Fits the longest text at text scale 1. */
+  inputWidth: number;
+}
+
+const INTEGER_FORMAT: TextFormat = {
+  parse: text => Number(text) || 0,
+  format: String,
+  inputWidth: 56,
+};
 
 /** The iOS number pad has no minus sign. */
 const SIGNED_KEYBOARD_TYPE: KeyboardTypeOptions =
@@ -43,10 +49,11 @@ interface NumberFieldProps<
   Output,
 > extends ValueSliderOptions {
   control: Control<Values, unknown, Output>;
-  /** A field that `createIntegerTextSchema(range)` validates. */
   name: FieldPathByValue<Values, string>;
   description: string;
-  /** The text for the issue `ruleViolated`, which involves another field. */
+  unit: string;
+  textFormat?: TextFormat;
+  /** The text for the issue `ruleViolated`, a rule of this particular field. */
   ruleMessage?: string;
   children?: ReactNode;
 }
@@ -56,14 +63,14 @@ export function NumberField<Values extends FieldValues, Output>({
   control,
   name,
   description,
+  unit,
+  textFormat = INTEGER_FORMAT,
   ruleMessage,
   children,
   ...sliderOptions
 }: NumberFieldProps<Values, Output>): ReactElement {
-  const {label, unit, range, isDisabled = false} = sliderOptions;
+  const {label, range, isDisabled = false} = sliderOptions;
   const {t} = useTranslation();
-  const {colors} = useAppTheme();
-  const styles = useStyles();
   const {fontScale} = useWindowDimensions();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -90,7 +97,8 @@ export function NumberField<Values extends FieldValues, Output>({
           tabIndex={-1}
           onPress={() => inputRef.current?.focus()}>
           <ValueBox isFocused={isFocused}>
-            <TextInput
+            <PlainInput
+              variant="readoutMedium"
               ref={inputRef}
               aria-label={label}
               aria-disabled={isDisabled}
@@ -102,8 +110,7 @@ export function NumberField<Values extends FieldValues, Output>({
               keyboardType={range.min < 0 ? SIGNED_KEYBOARD_TYPE : 'number-pad'}
               returnKeyType="done"
               selectTextOnFocus
-              cursorColor={colors.primary}
-              style={[styles.input, {width: INPUT_WIDTH * fontScale}]}
+              style={[styles.input, {width: textFormat.inputWidth * fontScale}]}
             />
             <AppText variant="readoutMedium">{unit}</AppText>
           </ValueBox>
@@ -111,8 +118,9 @@ export function NumberField<Values extends FieldValues, Output>({
       </FieldHeading>
       <ValueSlider
         {...sliderOptions}
-        value={clampToRange(Number(text) || 0, range)}
-        onChange={value => field.onChange(String(value))}
+        value={clampToRange(textFormat.parse(text), range)}
+        valueText={`${text} ${unit}`}
+        onChange={value => field.onChange(textFormat.format(value))}
       />
       {error ? <FieldError message={error} /> : null}
       {children}
@@ -120,18 +128,8 @@ export function NumberField<Values extends FieldValues, Output>({
   );
 }
 
-const useStyles = createStylesHook(({colors}) => ({
+const styles = StyleSheet.create({
   content: {gap: SPACING.xs},
   disabled: {opacity: DISABLED_OPACITY},
-  // No lineHeight: it shifts a single-line TextInput off centre on iOS.
-  input: {
-    minHeight: MIN_TOUCH_SIZE,
-    padding: 0,
-    textAlign: 'right',
-    fontFamily: TYPE_SCALE.readoutMedium.fontFamily,
-    fontSize: TYPE_SCALE.readoutMedium.fontSize,
-    color: colors.onSurface,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-}));
+  input: {textAlign: 'right'},
+});

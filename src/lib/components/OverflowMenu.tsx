@@ -1,6 +1,8 @@
 import {type ReactElement, useState} from 'react';
+import {Keyboard} from 'react-native';
 import {Menu} from 'react-native-paper';
 
+import {useAndroidBack} from '../hooks/useAndroidBack';
 import {RADII, createStylesHook} from '../theme';
 import type {IconName} from './AppIcon';
 import {IconAction} from './IconAction';
@@ -24,11 +26,17 @@ export function OverflowMenu({
 }: OverflowMenuProps): ReactElement {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+  // Paper's own handler lets the same press reach the navigator.
+  useAndroidBack(isOpen, () => setIsOpen(false));
+
   const anchor = (
     <IconAction
       icon="dots-vertical"
       label={label}
-      onPress={() => setIsOpen(true)}
+      onPress={() => {
+        Keyboard.dismiss();
+        setIsOpen(true);
+      }}
     />
   );
 
@@ -41,6 +49,8 @@ export function OverflowMenu({
       visible
       anchor={anchor}
       anchorPosition="bottom"
+      // Edge-to-edge coordinates include the status bar already.
+      statusBarHeight={0}
       onDismiss={() => setIsOpen(false)}
       contentStyle={styles.menu}>
       {actions.map(action => (

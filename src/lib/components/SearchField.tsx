@@ -1,18 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput} from 'react-native';
 
-import {
-  RADII,
-  SPACING,
-  TYPE_SCALE,
-  createStylesHook,
-  useAppTheme,
-} from '../theme';
+import {RADII, SPACING, createStylesHook} from '../theme';
 import {ActionButton} from './ActionButton';
 import {AppIcon} from './AppIcon';
 import {EmptyState} from './EmptyState';
 import {IconAction} from './IconAction';
+import {PlainInput} from './PlainInput';
 import {Row} from './Row';
 import {PinnedContent} from './Screen';
 
@@ -27,20 +21,18 @@ export function SearchField({
   placeholder,
 }: SearchProps & {placeholder: string}): ReactElement {
   const {t} = useTranslation();
-  const {colors} = useAppTheme();
   const styles = useStyles();
   return (
     <PinnedContent>
       <Row style={styles.field}>
         <AppIcon name="magnify" />
-        <TextInput
+        <PlainInput
+          variant="bodyLarge"
           role="searchbox"
           aria-label={t('search.label')}
           value={query}
           onChangeText={onChangeQuery}
           placeholder={placeholder}
-          placeholderTextColor={colors.onSurfaceVariant}
-          cursorColor={colors.primary}
           autoCorrect={false}
           returnKeyType="search"
           style={styles.input}
@@ -87,10 +79,5 @@ const useStyles = createStylesHook(({colors}) => ({
     flex: 1,
     minWidth: 0,
     minHeight: 52,
-    fontFamily: TYPE_SCALE.bodyLarge.fontFamily,
-    fontSize: TYPE_SCALE.bodyLarge.fontSize,
-    color: colors.onSurface,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

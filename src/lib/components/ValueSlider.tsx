@@ -15,7 +15,6 @@ const POSITION_COUNT = 1000;
 
 export interface ValueSliderOptions {
   label: string;
-  unit: string;
   range: NumberRange;
   /** The slider and the steppers move in multiples of this. */
   step: number;
@@ -25,18 +24,20 @@ export interface ValueSliderOptions {
 
 interface ValueSliderProps extends ValueSliderOptions {
   value: number;
+  /** Spoken by the screen reader. */
+  valueText: string;
   onChange: (value: number) => void;
 }
 
 /** A slider between two steppers. */
 export function ValueSlider({
   label,
-  unit,
   range,
   step,
   isLogarithmic,
   isDisabled = false,
   value,
+  valueText,
   onChange,
 }: ValueSliderProps): ReactElement {
   const {t} = useTranslation();
@@ -73,9 +74,9 @@ export function ValueSlider({
       {/* The native slider would announce its position instead of the value. */}
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('fields.slider', {label})}
-        aria-valuetext={`${value} ${unit}`}
+        aria-valuetext={valueText}
         aria-disabled={isDisabled}
         accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
         onAccessibilityAction={({nativeEvent}) =>

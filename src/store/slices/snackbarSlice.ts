@@ -14,14 +14,11 @@ interface SnackbarMessage {
 
 export interface SnackbarSlice {
   snackbar: (SnackbarMessage & {id: number}) | null;
-  /** Height of the visible bottom bar, which the snackbar must not cover. */
-  bottomBarHeight: number;
   /** Replaces the current message, and returns the id of the new one. */
   showSnackbar(message: SnackbarMessage): number;
   showSuccess(message: SnackbarMessage): void;
   showError(errorCode: ErrorCode): void;
   hideSnackbar(id: number): void;
-  setBottomBarHeight(height: number): void;
 }
 
 export function createSnackbarSlice({
@@ -32,7 +29,6 @@ export function createSnackbarSlice({
   let messageCount = 0;
   return {
     snackbar: null,
-    bottomBarHeight: 0,
     showSnackbar: message => {
       messageCount += 1;
       set({snackbar: {...message, id: messageCount}});
@@ -54,6 +50,5 @@ export function createSnackbarSlice({
         set({snackbar: null});
       }
     },
-    setBottomBarHeight: bottomBarHeight => set({bottomBarHeight}),
   };
 }

@@ -3,6 +3,8 @@ import {z} from 'zod';
 import {
   REFERENCE_NIGHT,
   formatClockTime,
+  normalizeClockTime,
+  parseClockTime,
   resolveSegment,
 } from '@domain/nightAxis';
 import {createIntegerTextSchema} from '@domain/range';
@@ -12,12 +14,19 @@ import {
   OFFSET_MIN_RANGE,
   PERCENT_RANGE,
   type Segment,
-  clockTimeSchema,
 } from '@domain/segment';
+import type {TextFormat} from '@lib/components/NumberField';
+
+/** The slider's value is the axis minute, so that the night lies in its middle. */
+export const CLOCK_TIME_FORMAT: TextFormat = {
+  parse: text => parseClockTime(normalizeClockTime(text) ?? '00:00'),
+  format: formatClockTime,
+  inputWidth: 76,
+};
 
 export const segmentFormSchema = z.object({
   anchor: z.enum(ANCHORS),
-  clockTime: clockTimeSchema,
+  clockTime: z.string().refine(normalizeClockTime, {error: 'ruleViolated'}),
   offsetMin: createIntegerTextSchema(OFFSET_MIN_RANGE),
   durationMin: createIntegerTextSchema(DURATION_MIN_RANGE),
   brightnessPct: createIntegerTextSchema(PERCENT_RANGE),
@@ -34,7 +43,10 @@ export function getStartTime(segment: Segment): string {
 export function createFormValues(segment: Segment): SegmentFormValues {
   return {
     anchor: segment.anchor,
-    clockTime: segment.clockTime ?? getStartTime(segment),
+    clockTime:
+      segment.anchor === 'clock'
+        ? (segment.clockTime ?? '')
+        : getStartTime(segment),
     offsetMin: String(segment.offsetMin),
     durationMin: String(segment.durationMin),
     brightnessPct: String(segment.brightnessPct),
@@ -56,7 +68,8 @@ export function createDraftSegment(
 ): Omit<Segment, 'index'> {
   return {
     anchor: values.anchor,
-    clockTime: values.anchor === 'clock' ? values.clockTime : null,
+    clockTime:
+      values.anchor === 'clock' ? normalizeClockTime(values.clockTime) : null,
     offsetMin: parseNumber(values.offsetMin) ?? original.offsetMin,
     durationMin: parseNumber(values.durationMin) ?? original.durationMin,
     brightnessPct: parseNumber(values.brightnessPct) ?? original.brightnessPct,

@@ -36,7 +36,7 @@ export function ChartTouchArea({
       <View
         accessible
         collapsable={false}
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}

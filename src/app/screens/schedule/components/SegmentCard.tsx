@@ -14,6 +14,9 @@ import {formatSegmentPeriod, formatSegmentStart} from '@lib/format/settings';
 import {joinDetails} from '@lib/format/text';
 import {MIN_TOUCH_SIZE, SPACING} from '@lib/theme';
 
+/** A drag that starts after the finger has lifted would never be released. */
+const DRAG_DELAY_MS = 80;
+
 const ANCHOR_ICONS: Record<Anchor, IconName> = {
   dusk: 'weather-sunset-down',
   clock: 'clock-outline',
@@ -64,7 +67,8 @@ export function SegmentCard({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPressIn={startDrag}
+          onLongPress={startDrag}
+          delayLongPress={DRAG_DELAY_MS}
           style={styles.dragHandle}>
           <AppIcon name="drag-vertical" color="outline" />
         </Pressable>

@@ -9,6 +9,7 @@ import {
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {MINUTES_PER_DAY} from '@domain/nightAxis';
 import {
   ANCHORS,
   type Anchor,
@@ -25,13 +26,13 @@ import {SegmentedChoice} from '@lib/components/SegmentedChoice';
 import {formatMinutes} from '@lib/format/units';
 
 import {
+  CLOCK_TIME_FORMAT,
   type SegmentFormValues,
   createDraftSegment,
   createFormValues,
   getStartTime,
   segmentFormSchema,
 } from '../segmentForm';
-import {ClockTimeField} from './ClockTimeField';
 
 const MINUTE_STEP = 15;
 const PERCENT_STEP = 5;
@@ -75,7 +76,7 @@ export function SegmentForm({
   /** An offset from the previous anchor has no meaning for the new one. */
   function selectAnchor(anchor: Anchor): void {
     if (anchor !== segment.anchor) {
-      setValue('clockTime', getStartTime(segment));
+      setValue('clockTime', getStartTime(segment), {shouldValidate: true});
       setValue('offsetMin', '0', {shouldValidate: true});
       setValue('anchor', anchor);
     }
@@ -95,9 +96,16 @@ export function SegmentForm({
           }))}
         />
         {segment.anchor === 'clock' && (
-          <ClockTimeField
-            clockTime={segment.clockTime}
-            onChange={clockTime => setValue('clockTime', clockTime)}
+          <NumberField
+            control={control}
+            name="clockTime"
+            label={t('schedule.clockTime')}
+            description={t('schedule.clockTimeDescription')}
+            unit=""
+            range={{min: 0, max: MINUTES_PER_DAY - 1}}
+            step={MINUTE_STEP}
+            textFormat={CLOCK_TIME_FORMAT}
+            ruleMessage={t('schedule.invalidTime')}
           />
         )}
         <NumberField
