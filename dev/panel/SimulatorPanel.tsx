@@ -1,4 +1,4 @@
-import {type ReactElement, useReducer} from 'react';
+import {type ReactElement, useEffect, useReducer} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {PaperProvider, Switch} from 'react-native-paper';
 
@@ -24,6 +24,11 @@ export function SimulatorPanel({
 }: SimulatorPanelProps): ReactElement {
   // The simulation is mutable, so the panel renders again after each change.
   const [, renderAgain] = useReducer((count: number) => count + 1, 0);
+  // The app changes it too, as when a one-time fault is used up.
+  useEffect(() => {
+    const timer = setInterval(renderAgain, 1000);
+    return () => clearInterval(timer);
+  }, []);
 
   return (
     <PaperProvider theme={DARK_THEME}>

@@ -25,7 +25,7 @@ export const lightSchema = lightLabelsSchema.extend({
   serial: z.string(),
   firmwareVersion: versionSchema,
   lastConnectedAt: z.iso.datetime(),
-  /** Null until all setting groups have been read once. */
+  /** Null unless all groups have been read since the last write. */
   lastKnownSettings: settingsSnapshotSchema.nullable(),
 });
 

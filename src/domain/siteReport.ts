@@ -11,7 +11,7 @@ import {
 
 export interface SiteReportRow {
   light: Light;
-  /** Null if never read completely. Rows with equal settings share the object. */
+  /** Null if they are not known. Rows with equal settings share the object. */
   settings: SettingGroups | null;
   differingGroups: SettingGroup[];
   isFlagged: boolean;

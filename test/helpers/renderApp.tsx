@@ -12,6 +12,9 @@ import {App} from '@app';
 import {TestApp} from './TestApp';
 import {advanceTime} from './virtualTime';
 
+/** Faster presses count as a double tap. */
+const TAP_INTERVAL_MS = 400;
+
 /** In virtual time. */
 const WAIT_OPTIONS = {timeout: 90_000, interval: 500};
 
@@ -62,6 +65,7 @@ export function getButton(name: string | RegExp) {
 }
 
 async function pressElement(getElement) {
+  await passTime(TAP_INTERVAL_MS);
   const element = await waitForAssertion(() => {
     const candidate = getElement();
     expect(candidate).toBeEnabled();

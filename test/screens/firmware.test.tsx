@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {TestApp, startApp} from '../helpers/TestApp';
 import {
@@ -74,6 +74,15 @@ describe('Firmware', () => {
     expect(
       screen.getByText('On below 20 lux, off above 25 lux'),
     ).toBeOnTheScreen();
+  });
+
+  it('is not cancelled by a double tap on Install', async () => {
+    await openFirmware();
+
+    await pressButton('Install');
+    fireEvent.press(getButton('Cancel update'));
+
+    expect(await findText('Updated to 2.4.1')).toBeOnTheScreen();
   });
 
   it('asks before leaving during an update', async () => {

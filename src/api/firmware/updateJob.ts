@@ -51,15 +51,15 @@ const REFUSAL_CODES: (ErrorCode | null)[] = [
   'imageNotNewer',
 ];
 
-export function createUpdateJob(
-  fields: Pick<UpdateJob, 'lightId' | 'version' | 'settingsBefore'>,
-): UpdateJob {
+export function createUpdateJob(lightId: string, version: string): UpdateJob {
   return {
-    ...fields,
+    lightId,
+    version,
     state: 'idle',
     bytesSent: 0,
     error: null,
     battV: null,
+    settingsBefore: null,
     settingsAfter: null,
   };
 }

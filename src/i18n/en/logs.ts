@@ -22,6 +22,7 @@ export const logs = {
     emptyTitle: 'No saved logs',
     emptyMessage:
       'Download a log at the light. You can read it there, and send it later from wherever there is signal.',
+    notSavedChip: 'Not saved',
     tileEmpty: 'None saved',
     tileSaved: '{{logCount}} saved',
     tileUnsent: '{{logCount}} saved, {{unsentCount}} unsent',
@@ -37,7 +38,8 @@ export const logs = {
     note: 'Note',
     notePlaceholder: 'What did you see, and since when?',
     share: 'Share',
-    deleted: 'Log deleted',
+    deleted_one: 'Log deleted',
+    deleted_other: '{{count}} logs deleted',
     send: 'Send to support',
     resend: 'Resend',
     sendAll: 'Send all ({{logCount}})',

@@ -78,6 +78,7 @@ export const settings = {
     startsAt: 'Starts at',
     clockTime: 'Clock time',
     clockTimeDescription: 'On the light’s clock',
+    valueReverted: 'A field had no number, so it kept its earlier value',
     invalidTime: 'Enter a 24-hour time, such as 2230',
     offset: 'Offset',
     offsetDescription: 'Minus starts earlier',

@@ -32,6 +32,7 @@ export const sites = {
     title: 'Review changes',
     changeCount_one: '{{count}} setting will change',
     changeCount_other: '{{count}} settings will change',
+    setsClock: 'The light’s clock will be set from this phone',
     noChanges: 'The light already has these settings',
   },
   setup: {
@@ -65,6 +66,7 @@ export const sites = {
     setUp: 'Set up',
     setUpLight: 'Set up {{name}}',
     blinkLight: 'Blink {{name}}',
+    unqueueLight: 'Do not set up {{name}}',
     retryLight: 'Retry {{name}}',
     step: {
       connecting: 'Connecting',

@@ -19,6 +19,7 @@ export function BottomBar({children}: {children: ReactNode}): ReactElement {
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   const setBottomBarHeight = useAppStore(state => state.setBottomBarHeight);
+  const isLocked = useAppStore(state => state.isBottomBarLocked);
   const [height, setHeight] = useState(0);
 
   useFocusEffect(
@@ -33,7 +34,7 @@ export function BottomBar({children}: {children: ReactNode}): ReactElement {
       offset={{opened: bottom}}
       style={[styles.bar, {paddingBottom: bottom}]}>
       <View
-        style={styles.buttons}
+        style={[styles.buttons, isLocked && styles.locked]}
         onLayout={event => setHeight(event.nativeEvent.layout.height)}>
         {children}
       </View>
@@ -46,9 +47,14 @@ export function BarButton(
   props: ComponentProps<typeof ActionButton>,
 ): ReactElement {
   const styles = useStyles();
+  const lockBottomBar = useAppStore(state => state.lockBottomBar);
   return (
     <ActionButton
       {...props}
+      onPress={() => {
+        lockBottomBar();
+        props.onPress();
+      }}
       style={props.variant !== 'text' && styles.growingButton}
     />
   );
@@ -69,5 +75,6 @@ const useStyles = createStylesHook(({colors}) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  locked: {pointerEvents: 'none'},
   growingButton: {flexGrow: 1},
 }));

@@ -69,7 +69,7 @@ export function NumberField<Values extends FieldValues, Output>({
   children,
   ...sliderOptions
 }: NumberFieldProps<Values, Output>): ReactElement {
-  const {label, range, isDisabled = false} = sliderOptions;
+  const {label, range} = sliderOptions;
   const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
   const inputRef = useRef<TextInput>(null);
@@ -86,6 +86,8 @@ export function NumberField<Values extends FieldValues, Output>({
     ruleViolated: ruleMessage,
   };
   const error = issueMessages[fieldState.error?.message ?? ''];
+  // An invalid value stays editable, or it would block the form for good.
+  const isDisabled = Boolean(sliderOptions.isDisabled) && !error;
 
   return (
     <SurfaceCard
@@ -118,6 +120,7 @@ export function NumberField<Values extends FieldValues, Output>({
       </FieldHeading>
       <ValueSlider
         {...sliderOptions}
+        isDisabled={isDisabled}
         value={clampToRange(textFormat.parse(text), range)}
         valueText={`${text} ${unit}`}
         onChange={value => field.onChange(textFormat.format(value))}

@@ -11,6 +11,7 @@ import {
 } from '@domain/light';
 
 import {useAppStore} from '../hooks/useAppStore';
+import {useUnmountAction} from '../hooks/useUnmountAction';
 import {AppDialog} from './AppDialog';
 import {TextField} from './TextField';
 
@@ -25,15 +26,19 @@ export function RenameLightDialog({
 }: RenameLightDialogProps): ReactElement {
   const {t} = useTranslation();
   const renameLight = useAppStore(state => state.renameLight);
-  const {control, handleSubmit, formState} = useForm({
+  const {control, getValues, handleSubmit, formState} = useForm({
     resolver: zodResolver(lightLabelsSchema),
     defaultValues: {nickname: light.nickname, site: light.site},
     mode: 'onChange',
   });
-  const saveLabels = handleSubmit(labels => {
-    renameLight(light.id, labels);
-    onClose();
+  // Saved on unmount, because a lost link can close the screen at any time.
+  const skipSave = useUnmountAction(() => {
+    const labels = lightLabelsSchema.safeParse(getValues()).data;
+    if (labels) {
+      renameLight(light.id, labels);
+    }
   });
+  const saveLabels = handleSubmit(onClose);
 
   return (
     <AppDialog
@@ -41,7 +46,10 @@ export function RenameLightDialog({
       confirmLabel={t('common.save')}
       hasUnsavedInput={formState.isDirty}
       onConfirm={saveLabels}
-      onCancel={onClose}>
+      onCancel={() => {
+        skipSave();
+        onClose();
+      }}>
       <TextField
         control={control}
         name="nickname"

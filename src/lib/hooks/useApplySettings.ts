@@ -37,7 +37,8 @@ export function useApplySettings(
     groups,
     draftKind,
   }: ApplyRequest): Promise<ApplyResult> {
-    const {applySettings, discardDraft} = store.getState();
+    const {applySettings, discardDraft, hideResultSnackbar} = store.getState();
+    hideResultSnackbar();
     const getDraft = (): unknown =>
       draftKind && selectDraft(store.getState(), lightId, draftKind);
     const appliedDraft = getDraft();
@@ -45,6 +46,10 @@ export function useApplySettings(
     // An edit made during the write is a new draft, and is kept.
     if (!result.errorCode && draftKind && getDraft() === appliedDraft) {
       discardDraft(lightId, draftKind);
+    }
+    // An applied schedule supersedes a preset that was only selected.
+    if (!result.errorCode && draftKind === 'schedule') {
+      discardDraft(lightId, 'preset');
     }
     return result;
   }

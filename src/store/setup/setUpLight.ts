@@ -1,34 +1,12 @@
-import {type Draft, current} from 'immer';
-
 import {getErrorCode} from '@api/errors';
 import type {LightSession} from '@api/light/lightSession';
-import {findFreeNameIndex, formatPatternName} from '@domain/namePattern';
+import {formatPatternName} from '@domain/namePattern';
 import {findChangedGroups, splitSettings} from '@domain/settings';
 
 import {getLightValue} from '../lightQueries';
 import type {ApplyResult} from '../slices/settingsSlice';
-import type {AppState, SliceContext} from '../types';
-import {type SetupRun, listNicknamesAtSite} from './setupRun';
-
-function assignNickname(state: Draft<AppState>, lightId: string): void {
-  const run = state.setupRuns.current;
-  const light = state.savedLights[lightId];
-  if (!run?.namePattern || !light || light.nickname) {
-    return;
-  }
-  // current() avoids creating a draft proxy for every saved light.
-  const takenNames = listNicknamesAtSite(
-    current(state.savedLights),
-    light.site,
-  );
-  const index = findFreeNameIndex(
-    run.namePattern,
-    run.nextNameIndex,
-    takenNames,
-  );
-  light.nickname = formatPatternName(run.namePattern, index);
-  run.nextNameIndex = index + 1;
-}
+import type {SliceContext} from '../types';
+import {type SetupRun, reserveNameIndex} from './setupRun';
 
 async function applyTemplate(
   {set, get}: SliceContext,
@@ -67,7 +45,7 @@ export async function setUpLight(
   run: SetupRun,
   pauseSignal: AbortSignal,
 ): Promise<void> {
-  const {set, queryClient, services} = context;
+  const {set, get, queryClient, services} = context;
   const {lightId} = session;
   const {writtenGroups, errorCode} = await applyTemplate(
     context,
@@ -79,8 +57,10 @@ export async function setUpLight(
   }));
 
   set(state => {
-    const row = state.setupRuns.current?.rows.find(({id}) => id === lightId);
-    if (!row) {
+    const storedRun = state.setupRuns.current;
+    const row = storedRun?.rows.find(({id}) => id === lightId);
+    const light = state.savedLights[lightId];
+    if (!storedRun || !row) {
       return;
     }
     row.writtenGroups = [...new Set([...row.writtenGroups, ...writtenGroups])];
@@ -94,7 +74,10 @@ export async function setUpLight(
       row.verifiedAt = new Date().toISOString();
       row.lacksClock =
         getLightValue(queryClient, lightId, 'clockDriftSec') === null;
-      assignNickname(state, lightId);
+      reserveNameIndex(storedRun, row, get().savedLights);
+      if (light && row.nameIndex !== null) {
+        light.nickname = formatPatternName(run.namePattern, row.nameIndex);
+      }
     }
   });
   if (!pauseSignal.aborted) {

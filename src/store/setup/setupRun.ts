@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {ERROR_CODES} from '@api/errors';
 import {type Light, type LightIdentity, lightSchema} from '@domain/light';
-import {findFreeNameIndex, formatPatternName} from '@domain/namePattern';
+import {findFreeNameIndex} from '@domain/namePattern';
 import {normalizeLabel} from '@domain/savedLights';
 import {SETTING_GROUPS} from '@domain/settings';
 import {templateSchema} from '@domain/template';
@@ -12,6 +12,8 @@ const setupRowSchema = lightSchema
   .extend({
     /** An `available` light has been seen but not chosen, and is never written to. */
     status: z.enum(['available', 'queued', 'verified', 'failed']),
+    /** Reserved when the light is chosen, so that numbers follow the walk. */
+    nameIndex: z.int().nullable(),
     /** Accumulates over retries. */
     writtenGroups: z.array(z.enum(SETTING_GROUPS)),
     errorCode: z.enum(ERROR_CODES).catch('unknown').nullable(),
@@ -45,6 +47,7 @@ export function createSetupRow(
     model,
     serial,
     status,
+    nameIndex: null,
     writtenGroups: [],
     errorCode: null,
     verifiedAt: null,
@@ -56,27 +59,42 @@ export function countRows(run: SetupRun, status: SetupRow['status']): number {
   return run.rows.filter(row => row.status === status).length;
 }
 
-export function listNicknamesAtSite(
-  savedLights: Record<string, Light>,
-  site: string,
-): string[] {
-  const siteKey = normalizeLabel(site);
-  return Object.values(savedLights)
-    .filter(light => normalizeLabel(light.site) === siteKey)
-    .map(({nickname}) => nickname);
-}
-
-/** Returns the name for the next light chosen, if all queued lights succeed. */
-export function predictNextName(
+/** Skips the names in use at the run's site and at the site of `lightId`. */
+export function findNameIndex(
   run: SetupRun,
   savedLights: Record<string, Light>,
-): string {
-  const takenNames = listNicknamesAtSite(savedLights, run.site);
-  let index = findFreeNameIndex(run.namePattern, run.nextNameIndex, takenNames);
-  for (const {id, status} of run.rows) {
-    if (status === 'queued' && !savedLights[id]?.nickname) {
-      index = findFreeNameIndex(run.namePattern, index + 1, takenNames);
-    }
+  {lightId = '', startIndex = run.nextNameIndex} = {},
+): number {
+  const siteKeys = [run.site, savedLights[lightId]?.site || run.site].map(
+    normalizeLabel,
+  );
+  const takenNames = Object.values(savedLights)
+    .filter(({site}) => siteKeys.includes(normalizeLabel(site)))
+    .map(({nickname}) => nickname);
+  return findFreeNameIndex(run.namePattern, startIndex, takenNames);
+}
+
+/** Mutates `run` and `row`. A reservation stays unless its name has been taken. */
+export function reserveNameIndex(
+  run: SetupRun,
+  row: SetupRow,
+  savedLights: Record<string, Light>,
+): void {
+  if (!run.namePattern || savedLights[row.id]?.nickname) {
+    row.nameIndex = null;
+    return;
   }
-  return formatPatternName(run.namePattern, index);
+  const {id: lightId, nameIndex} = row;
+  const isStillFree =
+    nameIndex !== null &&
+    findNameIndex(run, savedLights, {lightId, startIndex: nameIndex}) ===
+      nameIndex;
+  if (!isStillFree) {
+    row.nameIndex = findNameIndex(run, savedLights, {lightId});
+    run.nextNameIndex = row.nameIndex + 1;
+  }
+}
+
+export function countUnfinishedRows(run: SetupRun): number {
+  return countRows(run, 'failed') + countRows(run, 'queued');
 }

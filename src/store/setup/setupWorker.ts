@@ -30,6 +30,12 @@ export function startSetupWorker(context: SliceContext): SetupWorker {
       assertNotAborted(signal);
       // Each subscription costs a round trip, and a run needs no notifications.
       const session = get().createSession(lightId, []);
+      // One reconnect attempt only, because the other lights are waiting.
+      session.watchState(state => {
+        if (state.status === 'reconnecting' && state.attempt > 1) {
+          session.close();
+        }
+      });
       try {
         await task(session);
       } finally {
@@ -67,9 +73,12 @@ export function startSetupWorker(context: SliceContext): SetupWorker {
     }
     isSettingUp = true;
     // Rejects only after a pause; setUpLight records every other failure.
-    await runSession(row.id, session =>
-      setUpLight(context, session, run, signal),
-    ).catch(ignoreError);
+    await runSession(row.id, async session => {
+      // The choice can be taken back while a blink holds the connection.
+      if (get().setupRuns.current?.rows.includes(row)) {
+        await setUpLight(context, session, run, signal);
+      }
+    }).catch(ignoreError);
     isSettingUp = false;
     await setUpNextLight();
   }

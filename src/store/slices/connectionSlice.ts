@@ -94,6 +94,7 @@ export function createConnectionSlice({
     },
     connectLight: async lightId => {
       get().pauseSetupRun();
+      get().hideResultSnackbar();
       const session = get().createSession(lightId, NOTIFY_CHANNELS);
       session.watchState(state => handleSessionState(lightId, state));
       await session.open();

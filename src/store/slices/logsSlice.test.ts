@@ -82,6 +82,16 @@ describe('deleting logs', () => {
     expect(app.phone.files.has(log.path)).toBe(true);
   });
 
+  it('restores successive deletions with one Undo, despite other messages', async () => {
+    const app = await startApp();
+    (await app.saveLogs(2)).forEach(({id}) => app.state.deleteLog(id));
+    app.state.showSuccess({textKey: 'logs.saved'});
+
+    app.state.snackbar.action.onPress();
+
+    expect(listPaths(app)).toHaveLength(2);
+  });
+
   it('deletes the file when Undo is no longer offered', async () => {
     const app = await startApp();
     const [log] = await app.saveLogs(1);

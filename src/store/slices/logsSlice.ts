@@ -1,10 +1,11 @@
 import {type Light, formatLightName} from '@domain/light';
-import {type LogFile, findLogToReplace} from '@domain/logFile';
+import {type LogFile, MAX_LOG_COUNT, findLogToReplace} from '@domain/logFile';
 
 import {createFileDirectory} from '../fileDirectory';
 import type {SliceContext} from '../types';
 
 const LOG_DIRECTORY = 'logs';
+const DELETED_TEXT_KEY = 'logs.deleted';
 
 export interface LogsSlice {
   /** At the cap, deletes the oldest log once the new one is stored. */
@@ -18,18 +19,20 @@ export interface LogsSlice {
 export function createLogsSlice(context: SliceContext): LogsSlice {
   const {set, get, subscribe, storageLoaded} = context;
   const {fileStorage, cryptoProvider} = context.services;
-  /** The file of this log stays while its snackbar offers Undo. */
-  let undoableDeletion: {log: LogFile; snackbarId: number} | null = null;
-  const directory = createFileDirectory(context, LOG_DIRECTORY, () => [
-    ...Object.values(get().logs).map(({path}) => path),
-    undoableDeletion?.log.path,
-  ]);
+  /** The files of these logs stay while the snackbar offers Undo. */
+  let undoableLogs: LogFile[] = [];
+  const directory = createFileDirectory(context, LOG_DIRECTORY, () =>
+    [...Object.values(get().logs), ...undoableLogs].map(({path}) => path),
+  );
 
   storageLoaded.subscribe(directory.deleteUnreferencedFiles);
 
-  subscribe(({snackbar}) => {
-    if (undoableDeletion && snackbar?.id !== undoableDeletion.snackbarId) {
-      undoableDeletion = null;
+  subscribe(({snackbar}, previousState) => {
+    if (
+      previousState.snackbar?.textKey === DELETED_TEXT_KEY &&
+      snackbar?.textKey !== DELETED_TEXT_KEY
+    ) {
+      undoableLogs = [];
       void directory.deleteUnreferencedFiles();
     }
   });
@@ -68,9 +71,14 @@ export function createLogsSlice(context: SliceContext): LogsSlice {
 
   return {
     saveLog: async (light, content) => {
-      // The new log takes the slot that an Undo would need.
-      if (undoableDeletion) {
-        get().hideSnackbar(undoableDeletion.snackbarId);
+      const {logs, snackbar} = get();
+      const slotCount = Object.keys(logs).length + undoableLogs.length;
+      // The new log takes a slot that Undo would need.
+      if (
+        snackbar?.textKey === DELETED_TEXT_KEY &&
+        slotCount >= MAX_LOG_COUNT
+      ) {
+        get().hideSnackbar(snackbar.id);
       }
       const replacedLog = findLogToReplace(get().logs);
       const log = createRecord(light, content.length);
@@ -96,11 +104,16 @@ export function createLogsSlice(context: SliceContext): LogsSlice {
       if (!log || log.sendState === 'sending') {
         return;
       }
-      const snackbarId = get().showSnackbar({
-        textKey: 'logs.deleted',
-        action: {labelKey: 'common.undo', onPress: () => addRecord(log)},
+      const deletedLogs = [...undoableLogs, log];
+      undoableLogs = deletedLogs;
+      get().showSnackbar({
+        textKey: DELETED_TEXT_KEY,
+        values: {count: deletedLogs.length},
+        action: {
+          labelKey: 'common.undo',
+          onPress: () => deletedLogs.forEach(addRecord),
+        },
       });
-      undoableDeletion = {log, snackbarId};
       removeRecord(log);
     },
     deleteLogsOfLight: lightId =>

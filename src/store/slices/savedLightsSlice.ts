@@ -1,4 +1,4 @@
-import type {LightInfo, LightLabels} from '@domain/light';
+import type {Light, LightInfo, LightLabels} from '@domain/light';
 import {type SettingGroups, mergeSettingGroups} from '@domain/settings';
 import {addToHistory} from '@domain/settingsHistory';
 
@@ -9,6 +9,8 @@ export interface SavedLightsSlice {
   recordConnection(info: LightInfo): void;
   /** Stores a snapshot, unless a group is missing from `groups`. */
   recordSettings(lightId: string, groups: Partial<SettingGroups>): void;
+  /** For a write whose outcome is not known yet. The history is kept. */
+  invalidateSettings(lightId: string): void;
   renameLight(lightId: string, labels: LightLabels): void;
   /** Disconnects the light if it is connected. */
   deleteLight(lightId: string): void;
@@ -18,6 +20,15 @@ export function createSavedLightsSlice({
   set,
   get,
 }: SliceContext): SavedLightsSlice {
+  function updateLight(lightId: string, changes: Partial<Light>): void {
+    set(state => {
+      const light = state.savedLights[lightId];
+      if (light) {
+        Object.assign(light, changes);
+      }
+    });
+  }
+
   return {
     recordConnection: ({id, model, serial, firmwareVersion}) => {
       const previous = get().savedLights[id];
@@ -50,14 +61,9 @@ export function createSavedLightsSlice({
         }
       });
     },
-    renameLight: (lightId, {nickname, site}) =>
-      set(state => {
-        const light = state.savedLights[lightId];
-        if (light) {
-          light.nickname = nickname;
-          light.site = site;
-        }
-      }),
+    invalidateSettings: lightId =>
+      updateLight(lightId, {lastKnownSettings: null}),
+    renameLight: updateLight,
     deleteLight: lightId => {
       if (get().connection?.lightId === lightId) {
         get().disconnectLight();

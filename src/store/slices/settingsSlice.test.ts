@@ -79,6 +79,16 @@ describe('applySettings', () => {
     expect((await runToCompletion(write)).errorCode).toBe('disconnected');
   });
 
+  it('keeps no snapshot after a write that was never read back', async () => {
+    const app = await startConnectedApp();
+    app.light.state.faults.nextWrite = 'dropAfterStoring';
+    app.light.state.isInRange = false;
+
+    await applySettings(app, {ambient});
+
+    expect(app.state.savedLights[LIGHT_ID].lastKnownSettings).toBeNull();
+  });
+
   it('recovers from a write that never settles', async () => {
     const app = await startConnectedApp('write-hangs');
 

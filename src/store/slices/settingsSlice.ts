@@ -106,6 +106,9 @@ export function createSettingsSlice({
           if (!value) {
             continue;
           }
+          // Until the read-back, the light may hold the old or the new value.
+          reportedGroups = {};
+          get().invalidateSettings(lightId);
           const {isAccepted, actualValue} = await writeSetting(
             session,
             group,

@@ -116,6 +116,29 @@ describe('setup run', () => {
     },
   );
 
+  it('keeps the number of a failed light for its retry', async () => {
+    const app = await startApp();
+    app.light.state.faults.ignoresWrites = true;
+    await startRun(app);
+    await setUpLights(app, 2);
+    app.light.state.faults = {};
+
+    expect(await setUpLights(app)).toMatchObject([{nickname: 'Pole 1'}]);
+  });
+
+  it('does not contact a light whose choice was taken back', async () => {
+    const app = await startApp();
+    const otherLight = app.radio.lights[1];
+    await startRun(app);
+    app.state.blinkSetupLight(otherLight.id);
+    app.state.queueSetupLight(app.light.id);
+
+    app.state.unqueueSetupLight(app.light.id);
+    await advanceTime(10_000);
+
+    expect(app.light.state.receivedCommands).toEqual([]);
+  });
+
   it('blinks a light without saving or writing to it', async () => {
     const app = await startApp();
     await startRun(app);

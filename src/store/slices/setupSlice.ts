@@ -1,6 +1,11 @@
 import type {LightIdentity} from '@domain/light';
 
-import {type SetupRun, createSetupRow} from '../setup/setupRun';
+import {
+  type SetupRow,
+  type SetupRun,
+  createSetupRow,
+  reserveNameIndex,
+} from '../setup/setupRun';
 import {type SetupWorker, startSetupWorker} from '../setup/setupWorker';
 import type {SliceContext} from '../types';
 
@@ -27,12 +32,26 @@ export interface SetupSlice {
   closeSetupRun(): void;
   /** Chooses a light, or retries a failed one. */
   queueSetupLight(lightId: string): void;
+  /** Takes back a choice, unless the light's setup has begun. */
+  unqueueSetupLight(lightId: string): void;
   blinkSetupLight(lightId: string): Promise<void>;
 }
 
 export function createSetupSlice(context: SliceContext): SetupSlice {
   const {set, get} = context;
   let worker: SetupWorker | null = null;
+
+  function updateRow(
+    lightId: string,
+    update: (row: SetupRow, run: SetupRun) => void,
+  ): void {
+    set(({setupRuns: {current: run}}) => {
+      const row = run?.rows.find(({id}) => id === lightId);
+      if (run && row) {
+        update(row, run);
+      }
+    });
+  }
 
   return {
     isSetupRunning: false,
@@ -74,11 +93,23 @@ export function createSetupSlice(context: SliceContext): SetupSlice {
       set({setupRuns: {}});
     },
     queueSetupLight: lightId =>
-      set(({setupRuns}) => {
-        const row = setupRuns.current?.rows.find(({id}) => id === lightId);
-        if (row) {
-          row.status = 'queued';
-          row.errorCode = null;
+      updateRow(lightId, (row, run) => {
+        row.status = 'queued';
+        row.errorCode = null;
+        reserveNameIndex(run, row, get().savedLights);
+      }),
+    unqueueSetupLight: lightId =>
+      updateRow(lightId, (row, run) => {
+        if (
+          row.status !== 'queued' ||
+          get().setupActivity?.lightId === lightId
+        ) {
+          return;
+        }
+        row.status = 'available';
+        if (row.nameIndex === run.nextNameIndex - 1) {
+          run.nextNameIndex -= 1;
+          row.nameIndex = null;
         }
       }),
     blinkSetupLight: async lightId => worker?.blinkLight(lightId),

@@ -14,11 +14,13 @@ interface SnackbarMessage {
 
 export interface SnackbarSlice {
   snackbar: (SnackbarMessage & {id: number}) | null;
-  /** Replaces the current message, and returns the id of the new one. */
-  showSnackbar(message: SnackbarMessage): number;
+  /** Replaces the current message, but waits behind one that offers an action. */
+  showSnackbar(message: SnackbarMessage): void;
   showSuccess(message: SnackbarMessage): void;
   showError(errorCode: ErrorCode): void;
   hideSnackbar(id: number): void;
+  /** Hides the result of earlier work. A message with an action stays. */
+  hideResultSnackbar(): void;
 }
 
 export function createSnackbarSlice({
@@ -27,12 +29,16 @@ export function createSnackbarSlice({
   services: {haptics},
 }: SliceContext): SnackbarSlice {
   let messageCount = 0;
+  let waitingMessage: SnackbarMessage | null = null;
   return {
     snackbar: null,
     showSnackbar: message => {
+      if (get().snackbar?.action && !message.action) {
+        waitingMessage = message;
+        return;
+      }
       messageCount += 1;
       set({snackbar: {...message, id: messageCount}});
-      return messageCount;
     },
     showSuccess: message => {
       haptics.playFeedback('success');
@@ -46,7 +52,18 @@ export function createSnackbarSlice({
       });
     },
     hideSnackbar: id => {
-      if (get().snackbar?.id === id) {
+      if (get().snackbar?.id !== id) {
+        return;
+      }
+      set({snackbar: null});
+      if (waitingMessage) {
+        get().showSnackbar(waitingMessage);
+        waitingMessage = null;
+      }
+    },
+    hideResultSnackbar: () => {
+      waitingMessage = null;
+      if (!get().snackbar?.action) {
         set({snackbar: null});
       }
     },

@@ -132,6 +132,11 @@ export function createUpdateSlice({
       onProgress: throttleProgress(showProgress),
       onImageSent: () => {
         showProgress({completedBytes: totalBytes, totalBytes});
+        // Captured last, because the user can change settings during the transfer.
+        updateJob(lightId, job => ({
+          ...job,
+          settingsBefore: getSettings(lightId),
+        }));
         enterState(lightId, 'rebooting');
       },
     });
@@ -146,13 +151,7 @@ export function createUpdateSlice({
       if (get().activeTransfer) {
         return;
       }
-      saveJob(
-        createUpdateJob({
-          lightId,
-          version: release.version,
-          settingsBefore: getSettings(lightId),
-        }),
-      );
+      saveJob(createUpdateJob(lightId, release.version));
       try {
         await get().runTransfer('firmware', signal =>
           runSteps(lightId, release, signal),

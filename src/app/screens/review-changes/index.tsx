@@ -1,7 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {findChangedGroups, splitSettings} from '@domain/settings';
+import {isClockSynchronized} from '@domain/lightClock';
+import {
+  findChangedGroups,
+  hasClockSegment,
+  splitSettings,
+} from '@domain/settings';
 import {AppText} from '@lib/components/AppText';
 import {ApplyBar} from '@lib/components/ApplyBar';
 import {BarButton} from '@lib/components/BottomBar';
@@ -15,7 +20,11 @@ import {SurfaceCard} from '@lib/components/SurfaceCard';
 import {WriteFailureNotice} from '@lib/components/WriteFailureNotice';
 import {formatProfileName} from '@lib/format/settings';
 import {useApplySettings} from '@lib/hooks/useApplySettings';
-import {useLightName, useSettingGroups} from '@lib/hooks/useLight';
+import {
+  useLightName,
+  useLightValue,
+  useSettingGroups,
+} from '@lib/hooks/useLight';
 
 import {ScreenHeader} from '../../header';
 import type {StackRouteProps} from '../../types';
@@ -34,8 +43,10 @@ export function ReviewChangesScreen({
   const write = useApplySettings(lightId, () =>
     navigation.popTo('Main', {screen: 'Overview', params: {lightId}}),
   );
-  // After a failed clock write nothing differs, and Apply repeats that write.
-  const hasWork = groups.length > 0 || Boolean(write.result?.errorCode);
+  const {data: driftSec} = useLightValue(lightId, 'clockDriftSec');
+  const needsClock =
+    hasClockSegment(target.profile) && !isClockSynchronized(driftSec ?? 0);
+  const hasWork = groups.length > 0 || needsClock;
   const applyChanges = hasWork ? () => write.start({target, groups}) : null;
 
   return (
@@ -68,6 +79,13 @@ export function ReviewChangesScreen({
           />
         )}
         <SettingChanges before={currentGroups} after={target} />
+        {needsClock && (
+          <NoticeBanner
+            tone="info"
+            icon="clock-outline"
+            title={t('review.setsClock')}
+          />
+        )}
       </ScreenScrollView>
       <ApplyBar lightId={lightId} write={write} onApply={applyChanges}>
         <BarButton

@@ -54,8 +54,15 @@ export function createFormValues(segment: Segment): SegmentFormValues {
 }
 
 function parseNumber(text: string): number | undefined {
-  const value = Number(text);
-  return text.trim() !== '' && Number.isFinite(value) ? value : undefined;
+  return /^[+-]?\d+([.,]\d+)?$/.test(text.trim())
+    ? Number(text.replace(',', '.'))
+    : undefined;
+}
+
+export function hasFieldWithoutNumber(values: SegmentFormValues): boolean {
+  return [values.offsetMin, values.durationMin, values.brightnessPct]
+    .map(parseNumber)
+    .includes(undefined);
 }
 
 /**

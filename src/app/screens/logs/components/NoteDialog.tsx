@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {type ReactElement, useEffect, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -8,6 +8,7 @@ import {type LogFile, MAX_NOTE_LENGTH, noteSchema} from '@domain/logFile';
 import {AppDialog} from '@lib/components/AppDialog';
 import {TextField} from '@lib/components/TextField';
 import {useAppStore} from '@lib/hooks/useAppStore';
+import {useUnmountAction} from '@lib/hooks/useUnmountAction';
 
 const formSchema = z.object({note: noteSchema});
 
@@ -19,27 +20,16 @@ interface NoteDialogProps {
 export function NoteDialog({log, onClose}: NoteDialogProps): ReactElement {
   const {t} = useTranslation();
   const setLogNote = useAppStore(state => state.setLogNote);
-  const [originalNote] = useState(log.note);
-  const {control, handleSubmit, formState, subscribe} = useForm({
+  const {control, handleSubmit, formState, getValues} = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: {note: originalNote},
+    defaultValues: {note: log.note},
     mode: 'onChange',
   });
-
-  // Saved while typing, because a lost link can close the screen at any time.
-  useEffect(
-    () =>
-      subscribe({
-        formState: {values: true},
-        callback: ({values}) => {
-          const result = noteSchema.safeParse(values.note);
-          if (result.success) {
-            setLogNote(log.id, result.data);
-          }
-        },
-      }),
-    [subscribe, setLogNote, log.id],
-  );
+  // Saved on unmount, because a lost link can close the screen at any time.
+  const skipSave = useUnmountAction(() => {
+    const note = noteSchema.safeParse(getValues('note')).data;
+    setLogNote(log.id, note ?? log.note);
+  });
 
   return (
     <AppDialog
@@ -48,7 +38,7 @@ export function NoteDialog({log, onClose}: NoteDialogProps): ReactElement {
       hasUnsavedInput={formState.isDirty}
       onConfirm={handleSubmit(onClose)}
       onCancel={() => {
-        setLogNote(log.id, originalNote);
+        skipSave();
         onClose();
       }}>
       <TextField

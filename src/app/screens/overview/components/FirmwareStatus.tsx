@@ -40,7 +40,11 @@ export function FirmwareBanner({
       />
     );
   }
-  if (job?.state === 'failed' && !isJobRefused(job)) {
+  if (
+    job?.state === 'failed' &&
+    !isJobRefused(job) &&
+    job.error !== 'cancelled'
+  ) {
     return (
       <NoticeBanner
         tone="error"

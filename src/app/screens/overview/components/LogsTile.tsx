@@ -12,6 +12,10 @@ export function LogsTile({lightId}: {lightId: string}): ReactElement {
   const navigation = useStackNavigation();
   const allLogs = useAppStore(state => state.logs);
   const logs = Object.values(allLogs).filter(log => log.lightId === lightId);
+  const hasFailed = useAppStore(
+    ({logDownload}) =>
+      logDownload?.lightId === lightId && logDownload.status === 'failed',
+  );
   const counts = {
     logCount: logs.length,
     unsentCount: logs.filter(needsSending).length,
@@ -26,6 +30,7 @@ export function LogsTile({lightId}: {lightId: string}): ReactElement {
       icon="chart-box-outline"
       title={t('logs.title')}
       detail={logs.length > 0 ? summary : t('logs.tileEmpty')}
+      chip={hasFailed ? {tone: 'error', label: t('logs.notSavedChip')} : null}
       onPress={() => navigation.navigate('LightLogs')}
     />
   );

@@ -24,6 +24,8 @@ import {ScreenScrollView} from '@lib/components/Screen';
 import {SectionHeader} from '@lib/components/SectionHeader';
 import {SegmentedChoice} from '@lib/components/SegmentedChoice';
 import {formatMinutes} from '@lib/format/units';
+import {useAppStore} from '@lib/hooks/useAppStore';
+import {useUnmountAction} from '@lib/hooks/useUnmountAction';
 
 import {
   CLOCK_TIME_FORMAT,
@@ -31,6 +33,7 @@ import {
   createDraftSegment,
   createFormValues,
   getStartTime,
+  hasFieldWithoutNumber,
   segmentFormSchema,
 } from '../segmentForm';
 
@@ -55,14 +58,22 @@ export function SegmentForm({
 }: SegmentFormProps): ReactElement {
   const {t} = useTranslation();
   const [original] = useState(segment);
-  const {control, formState, setValue, subscribe, trigger} = useForm({
-    resolver: zodResolver(segmentFormSchema),
-    defaultValues: createFormValues(original),
-    mode: 'onChange',
-  });
+  const {control, formState, getValues, setValue, subscribe, trigger} = useForm(
+    {
+      resolver: zodResolver(segmentFormSchema),
+      defaultValues: createFormValues(original),
+      mode: 'onChange',
+    },
+  );
   const reportChange = useEffectEvent((values: SegmentFormValues) =>
     onChange(createDraftSegment(values, original)),
   );
+  const showSnackbar = useAppStore(state => state.showSnackbar);
+  const skipRevertNotice = useUnmountAction(() => {
+    if (hasFieldWithoutNumber(getValues())) {
+      showSnackbar({textKey: 'schedule.valueReverted', isPersistent: true});
+    }
+  });
 
   useEffect(() => {
     // A segment from a draft can be invalid from the start.
@@ -140,7 +151,10 @@ export function SegmentForm({
         <BarButton
           variant="text"
           label={t('schedule.deleteSegment')}
-          onPress={onDelete}
+          onPress={() => {
+            skipRevertNotice();
+            onDelete();
+          }}
         />
         <BarButton
           label={t('common.done')}

@@ -5,7 +5,7 @@ import {AppDialog} from '@lib/components/AppDialog';
 import {BarButton, BottomBar} from '@lib/components/BottomBar';
 import {useAppStore} from '@lib/hooks/useAppStore';
 import {useTransferGuard} from '@lib/hooks/useTransferGuard';
-import {type SetupRun, countRows} from '@store/setup/setupRun';
+import {type SetupRun, countUnfinishedRows} from '@store/setup/setupRun';
 
 import {useStackNavigation} from '../../../useStackNavigation';
 
@@ -22,7 +22,14 @@ export function RunActions({run, isRunning}: RunActionsProps): ReactElement {
   const closeSetupRun = useAppStore(state => state.closeSetupRun);
   const {runGuarded, guardDialog} = useTransferGuard();
   const [isAsking, setIsAsking] = useState(false);
-  const queuedCount = countRows(run, 'queued');
+  const unfinishedCount = countUnfinishedRows(run);
+  // A light keeps an earlier site label, so the run's own label can have no light.
+  const reportSite = useAppStore(({savedLights}) => {
+    const sites = run.rows.flatMap(({id, status}) =>
+      status === 'available' ? [] : (savedLights[id]?.site ?? []),
+    );
+    return sites.includes(run.site) ? run.site : sites[0];
+  });
 
   if (run.isFinished) {
     return (
@@ -30,8 +37,10 @@ export function RunActions({run, isRunning}: RunActionsProps): ReactElement {
         <BarButton
           variant="tonal"
           label={t('siteReport.title')}
-          isDisabled={countRows(run, 'verified') === 0}
-          onPress={() => navigation.navigate('SiteReport', {site: run.site})}
+          isDisabled={reportSite === undefined}
+          onPress={() =>
+            navigation.navigate('SiteReport', {site: reportSite ?? ''})
+          }
         />
         <BarButton
           label={t('common.done')}
@@ -48,7 +57,7 @@ export function RunActions({run, isRunning}: RunActionsProps): ReactElement {
       <BarButton
         variant="outlined"
         label={t('setup.finish')}
-        onPress={queuedCount > 0 ? () => setIsAsking(true) : finishSetupRun}
+        onPress={unfinishedCount > 0 ? () => setIsAsking(true) : finishSetupRun}
       />
       {!isRunning && (
         <BarButton
@@ -60,7 +69,7 @@ export function RunActions({run, isRunning}: RunActionsProps): ReactElement {
       {isAsking && (
         <AppDialog
           title={t('setup.finishTitle')}
-          message={t('setup.finishMessage', {count: queuedCount})}
+          message={t('setup.finishMessage', {count: unfinishedCount})}
           confirmLabel={t('setup.finish')}
           cancelLabel={t('connection.keepGoing')}
           onConfirm={finishSetupRun}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 
 import {isRadioProblem} from '@api/light/scanController';
+import {formatPatternName} from '@domain/namePattern';
 import {AppText} from '@lib/components/AppText';
 import {ErrorBanner} from '@lib/components/ErrorBanner';
 import {LargeReadout} from '@lib/components/LargeReadout';
@@ -13,7 +14,12 @@ import {CardStack} from '@lib/components/Screen';
 import {SurfaceCard} from '@lib/components/SurfaceCard';
 import {useAnnouncement} from '@lib/hooks/useAnnouncement';
 import {useAppStore} from '@lib/hooks/useAppStore';
-import {type SetupRun, countRows, predictNextName} from '@store/setup/setupRun';
+import {
+  type SetupRun,
+  countRows,
+  countUnfinishedRows,
+  findNameIndex,
+} from '@store/setup/setupRun';
 
 /** Narrower windows have no room for the graph beside the count. */
 const MIN_WIDTH_FOR_GRAPH = 380;
@@ -25,7 +31,7 @@ interface RunStatusProps {
 
 function RunOutcome({run}: {run: SetupRun}): ReactElement {
   const {t} = useTranslation();
-  const count = countRows(run, 'failed') + countRows(run, 'queued');
+  const count = countUnfinishedRows(run);
   if (count > 0) {
     return (
       <NoticeBanner
@@ -75,7 +81,12 @@ function RunHint({run, isRunning}: RunStatusProps): ReactElement {
       title={run.isReturnVisit ? t('setup.returnHint') : t('setup.walkHint')}
       message={
         run.namePattern &&
-        t('setup.nextNameHint', {name: predictNextName(run, savedLights)})
+        t('setup.nextNameHint', {
+          name: formatPatternName(
+            run.namePattern,
+            findNameIndex(run, savedLights),
+          ),
+        })
       }
     />
   );

@@ -20,23 +20,30 @@ export function SetupRowActions({
   row,
   name,
   rssi,
-}: SetupRowActionsProps): ReactElement | null {
+}: SetupRowActionsProps): ReactElement {
   const {t} = useTranslation();
   const queueSetupLight = useAppStore(state => state.queueSetupLight);
   const blinkSetupLight = useAppStore(state => state.blinkSetupLight);
   const blink = useReportedAction(blinkSetupLight, 'overview.blinking');
+  const unqueueSetupLight = useAppStore(state => state.unqueueSetupLight);
+  const isActive = useAppStore(
+    state => state.setupActivity?.lightId === row.id,
+  );
+  const blinkButton = (
+    <IconAction
+      icon="lightbulb-on-outline"
+      label={t('setup.blinkLight', {name})}
+      color="primary"
+      isDisabled={rssi === undefined || blink.isPending}
+      onPress={() => blink.mutate(row.id)}
+    />
+  );
 
   switch (row.status) {
     case 'available':
       return (
         <Row gap="xs">
-          <IconAction
-            icon="lightbulb-on-outline"
-            label={t('setup.blinkLight', {name})}
-            color="primary"
-            isDisabled={rssi === undefined || blink.isPending}
-            onPress={() => blink.mutate(row.id)}
-          />
+          {blinkButton}
           <ActionButton
             label={t('setup.setUp')}
             accessibilityLabel={t('setup.setUpLight', {name})}
@@ -46,7 +53,19 @@ export function SetupRowActions({
         </Row>
       );
     case 'queued':
-      return rssi === undefined ? null : <SignalStrength rssi={rssi} />;
+      // A light that was written to stays in the run, and so in its summary.
+      return (
+        <Row gap="xl">
+          {!isActive && row.writtenGroups.length === 0 && (
+            <IconAction
+              icon="close"
+              label={t('setup.unqueueLight', {name})}
+              onPress={() => unqueueSetupLight(row.id)}
+            />
+          )}
+          {rssi !== undefined && <SignalStrength rssi={rssi} />}
+        </Row>
+      );
     case 'failed':
       return (
         <ActionButton
@@ -57,6 +76,6 @@ export function SetupRowActions({
         />
       );
     case 'verified':
-      return null;
+      return blinkButton;
   }
 }
