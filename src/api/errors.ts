@@ -20,7 +20,6 @@ export const ERROR_CODES = [
   'settingsNotAccepted',
   'clockNotSet',
   // Transfers
-  'transferBusy',
   'transferStalled',
   'mtuTooSmall',
   // Logs

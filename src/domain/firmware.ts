@@ -15,7 +15,7 @@ export const firmwareReleaseSchema = z.object({
     .trim()
     .toLowerCase()
     .regex(/^[0-9a-f]{64}$/),
-  sizeBytes: z.int().min(1).max(MAX_IMAGE_BYTES),
+  sizeBytes: z.coerce.number().int().min(1).max(MAX_IMAGE_BYTES),
   notes: z.string().trim().catch(''),
 });
 

@@ -42,7 +42,7 @@ export const logFileSchema = z.object({
 
 export type LogFile = z.infer<typeof logFileSchema>;
 
-export function sortNewestFirst(logs: Record<string, LogFile>): LogFile[] {
+export function sortLogsNewestFirst(logs: Record<string, LogFile>): LogFile[] {
   return sort(Object.values(logs), ({createdAt}) => createdAt).reverse();
 }
 
@@ -50,7 +50,7 @@ export function sortNewestFirst(logs: Record<string, LogFile>): LogFile[] {
 export function findLogToReplace(
   logs: Record<string, LogFile>,
 ): LogFile | undefined {
-  const sortedLogs = sortNewestFirst(logs);
+  const sortedLogs = sortLogsNewestFirst(logs);
   return sortedLogs.length >= MAX_LOG_COUNT ? sortedLogs.at(-1) : undefined;
 }
 

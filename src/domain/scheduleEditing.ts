@@ -8,7 +8,7 @@ import {
 import {isInRange} from './range';
 import {
   MAX_TOTAL_DURATION_MIN,
-  OFFSET_MIN_RANGE,
+  OFFSET_MINUTES_RANGE,
   type Segment,
   reindexSegments,
   sumDurations,
@@ -62,7 +62,7 @@ export function createNextSegment(segments: readonly Segment[]): Segment {
   // Sharing the previous anchor keeps both segments adjacent in every season.
   const offsetMin = previous.offsetMin + startMin - previousInterval.startMin;
   const canShareAnchor =
-    previous.anchor !== 'clock' && isInRange(offsetMin, OFFSET_MIN_RANGE);
+    previous.anchor !== 'clock' && isInRange(offsetMin, OFFSET_MINUTES_RANGE);
   return {
     index: segments.length,
     ...(canShareAnchor

@@ -3,8 +3,8 @@ import {z} from 'zod';
 import {createIntegerSchema} from './range';
 
 export const SEGMENT_COUNT_RANGE = {min: 1, max: 8};
-export const OFFSET_MIN_RANGE = {min: -720, max: 720};
-export const DURATION_MIN_RANGE = {min: 1, max: 900};
+export const OFFSET_MINUTES_RANGE = {min: -720, max: 720};
+export const DURATION_MINUTES_RANGE = {min: 1, max: 900};
 export const PERCENT_RANGE = {min: 0, max: 100};
 export const MAX_TOTAL_DURATION_MIN = 900;
 
@@ -25,8 +25,8 @@ export const draftSegmentSchema = z.object({
 });
 
 export const segmentSchema = draftSegmentSchema.extend({
-  offsetMin: createIntegerSchema(OFFSET_MIN_RANGE),
-  durationMin: createIntegerSchema(DURATION_MIN_RANGE),
+  offsetMin: createIntegerSchema(OFFSET_MINUTES_RANGE),
+  durationMin: createIntegerSchema(DURATION_MINUTES_RANGE),
   brightnessPct: createIntegerSchema(PERCENT_RANGE),
 });
 

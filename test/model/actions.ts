@@ -6,20 +6,20 @@ import {createPresetProfile} from '@domain/settings';
 import {buildLight, buildTemplate} from '../helpers/builders';
 import {advanceTime} from '../helpers/virtualTime';
 
-// Each action receives the model, one of the lights, and a number from 1 to 11.
+// Each action receives the model, one of the lights, and a variantNumber from 1 to 11.
 // Work that an action starts keeps running during the following actions.
 
-function getLog({app}, number) {
+function getLog({app}, variantNumber) {
   const logs = Object.values(app.state.logs);
-  return logs[number % logs.length];
+  return logs[variantNumber % logs.length];
 }
 
 /** Most actions address the connected light; one in eleven addresses any. */
-function getTargetLight({app}, light, number) {
+function getTargetLight({app}, light, variantNumber) {
   const connectedLight = app.radio.lights.find(
     ({id}) => id === app.state.connection?.lightId,
   );
-  return (number > 1 && connectedLight) || light;
+  return (variantNumber > 1 && connectedLight) || light;
 }
 
 const USER_ACTIONS = {
@@ -42,14 +42,16 @@ const USER_ACTIONS = {
     model.expectedLightIds.delete(light.id);
     model.expectedDrafts.delete(light.id);
   },
-  downloadLog: (model, light, number) => {
+  downloadLog: (model, light, variantNumber) => {
     model.expectedLogIds.delete(findLogToReplace(model.app.state.logs)?.id);
     model.trackTask(
-      model.app.state.downloadLightLog(getTargetLight(model, light, number).id),
+      model.app.state.downloadLightLog(
+        getTargetLight(model, light, variantNumber).id,
+      ),
     );
   },
-  deleteLog: (model, _light, number) => {
-    const log = getLog(model, number);
+  deleteLog: (model, _light, variantNumber) => {
+    const log = getLog(model, variantNumber);
     model.app.state.deleteLog(log?.id);
     model.expectedLogIds.delete(log?.id);
   },
@@ -67,10 +69,10 @@ const USER_ACTIONS = {
     ),
   downloadImage: model =>
     model.trackTask(model.app.state.downloadImage(model.release)),
-  installFirmware: (model, light, number) =>
+  installFirmware: (model, light, variantNumber) =>
     model.trackTask(
       model.app.state.installFirmware(
-        getTargetLight(model, light, number).id,
+        getTargetLight(model, light, variantNumber).id,
         model.release,
       ),
     ),
@@ -102,26 +104,28 @@ const LIGHT_FAULTS = [
 
 const FAULT_ACTIONS = {
   dropLink: ({app}) => app.radio.lights.forEach(light => light.dropLink()),
-  setRange: (_model, light, number) => light.setInRange(number > 4),
-  setBluetooth: ({app}, _light, number) =>
-    app.radio.setAdapterState(number > 3 ? 'ready' : 'bluetoothOff'),
-  setForeground: ({app}, _light, number) => app.phone.setForeground(number > 3),
-  setLightFault: ({app}, _light, number) =>
+  setRange: (_model, light, variantNumber) =>
+    light.setInRange(variantNumber > 4),
+  setBluetooth: ({app}, _light, variantNumber) =>
+    app.radio.setAdapterState(variantNumber > 3 ? 'ready' : 'bluetoothOff'),
+  setForeground: ({app}, _light, variantNumber) =>
+    app.phone.setForeground(variantNumber > 3),
+  setLightFault: ({app}, _light, variantNumber) =>
     app.radio.lights.forEach(({state}) => {
-      state.faults = {...LIGHT_FAULTS[number - 1]};
+      state.faults = {...LIGHT_FAULTS[variantNumber - 1]};
     }),
-  setNetwork: ({app}, _light, number) => {
+  setNetwork: ({app}, _light, variantNumber) => {
     app.phone.services.logMailer.outcome = ['succeed', 'offline', 'timeout'][
-      number % 3
+      variantNumber % 3
     ];
     app.phone.services.updateServer.fault = [null, 'offline', 'hang'][
-      number % 3
+      variantNumber % 3
     ];
   },
-  setStorageFault: ({app}, _light, number) =>
+  setStorageFault: ({app}, _light, variantNumber) =>
     Object.assign(app.phone.faults, {
-      valueWrite: number <= 4,
-      fileWrite: number >= 4 && number <= 6,
+      valueWrite: variantNumber <= 4,
+      fileWrite: variantNumber >= 4 && variantNumber <= 6,
     }),
   restartApp: model => model.restartApp(),
 };
@@ -141,7 +145,7 @@ export const stepArbitrary = fc.record({
     ...FREQUENT_ACTION_NAMES,
   ),
   lightIndex: fc.nat(1),
-  number: fc.integer({min: 1, max: 11}),
+  variantNumber: fc.integer({min: 1, max: 11}),
   delayMs: fc.oneof(
     fc.nat(300),
     fc.nat(3000),
@@ -151,8 +155,12 @@ export const stepArbitrary = fc.record({
 
 export async function runStep(
   model,
-  {actionName, lightIndex, number, delayMs},
+  {actionName, lightIndex, variantNumber, delayMs},
 ) {
-  await ACTIONS[actionName](model, model.app.radio.lights[lightIndex], number);
+  await ACTIONS[actionName](
+    model,
+    model.app.radio.lights[lightIndex],
+    variantNumber,
+  );
   await advanceTime(delayMs);
 }

@@ -20,6 +20,7 @@ describe('parseManifest', () => {
     {localPath: '../logs/other.csv'},
     {sha256: RELEASE.sha256.toUpperCase()},
     {model: ' m3 '},
+    {sizeBytes: '412672'},
     {version: 'v2.4.1'},
   ])('gives the clean release for %j', overrides => {
     expect(parseEntries([{...RELEASE, ...overrides}])).toEqual([RELEASE]);

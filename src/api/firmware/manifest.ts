@@ -1,3 +1,5 @@
+import {z} from 'zod';
+
 import {
   type FirmwareRelease,
   findNewestRelease,
@@ -12,13 +14,23 @@ import type {UpdateServer} from '../types';
 
 const MANIFEST_TIMEOUT_MS = 30_000;
 
+const entryShape = z.object({model: z.string()});
+
+const manifestSchema = z
+  .array(z.unknown())
+  .refine(
+    entries =>
+      entries.length === 0 ||
+      entries.some(entry => entryShape.safeParse(entry).success),
+  );
+
 /** Returns the newest valid release of each model. Other entries are skipped. */
 export function parseManifest(content: Uint8Array): FirmwareRelease[] {
-  const entries = decodeJson(content);
-  if (!Array.isArray(entries)) {
+  const entries = manifestSchema.safeParse(decodeJson(content)).data;
+  if (!entries) {
     throw new AppError(
       'manifestInvalid',
-      `Manifest is not a JSON array: sizeBytes=${content.length}`,
+      `Manifest is not a JSON array of releases: sizeBytes=${content.length}`,
     );
   }
   const releases = entries.flatMap(

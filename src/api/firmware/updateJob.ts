@@ -45,7 +45,7 @@ const NEXT_STATES: Record<UpdateState, UpdateState[]> = {
 };
 
 /** The update was refused before any chunk was sent. */
-const REFUSAL_CODES: (ErrorCode | null)[] = [
+const INSTALL_REFUSAL_CODES: (ErrorCode | null)[] = [
   'batteryTooLow',
   'imageWrongModel',
   'imageNotNewer',
@@ -82,7 +82,7 @@ export function isJobRunning(job: UpdateJob): job is RunningJob {
 }
 
 export function isJobRefused({error}: UpdateJob): boolean {
-  return REFUSAL_CODES.includes(error);
+  return INSTALL_REFUSAL_CODES.includes(error);
 }
 
 /** Ends a job that was running when the app's process ended. */

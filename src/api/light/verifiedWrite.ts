@@ -35,9 +35,9 @@ async function writeAndVerify<Value>(
     await client.sendCommand(buildCommand());
   } catch (error) {
     isRefused = error instanceof RefusalError;
-    // The light may have stored the value before the link dropped, so after a
-    // drop the read-back alone decides.
-    if (!isRefused && !hasErrorCode(error, 'disconnected')) {
+    // The light may have stored the value although its reply was lost or
+    // garbled, so the read-back decides. A timeout is reported for a retry.
+    if (hasErrorCode(error, 'commandTimeout')) {
       throw error;
     }
   }

@@ -13,7 +13,7 @@ export interface Command<Reply = unknown> {
 /** Accepts a reply that has no fields besides `ok`. */
 export const emptyReplySchema = z.object({});
 
-const REFUSAL_CODES = new Map<unknown, ErrorCode>([
+const ERROR_CODES_BY_REPLY_ERROR = new Map<unknown, ErrorCode>([
   ['unsupported', 'commandUnsupported'],
   ['mtu', 'mtuTooSmall'],
   ['battery', 'batteryTooLow'],
@@ -54,7 +54,7 @@ export function parseReply<Reply>(
   const {ok, err} = validateReply(replyStatusSchema, reply, cmd);
   if (!ok) {
     throw new RefusalError(
-      REFUSAL_CODES.get(err) ?? 'commandRefused',
+      ERROR_CODES_BY_REPLY_ERROR.get(err) ?? 'commandRefused',
       `Command refused: cmd=${cmd}, err=${JSON.stringify(err)}`,
     );
   }

@@ -21,7 +21,7 @@ const optionsArbitrary = fc.record({
 
 describe('analyzeLog', () => {
   it.each([...LOG_FAULTS, null])(
-    'finds %s for any lamp, latitude and log length',
+    'finds %s across lamp sizes, day lengths and log lengths',
     async fault => {
       await fc.assert(
         fc.asyncProperty(optionsArbitrary, async options => {
@@ -70,6 +70,37 @@ describe('analyzeLog', () => {
     );
 
     expect(await listCodes(text)).toEqual(['batteryCapacityLoss']);
+  });
+
+  it('reports a covered panel before the first cut-off', async () => {
+    const text = generateLog({
+      fault: 'chargeDropped',
+      faultStartFraction: 0.75,
+    });
+
+    expect(await analyzeText(text)).toMatchObject({
+      depletedNightCount: 0,
+      findings: [{code: 'chargeDropped'}],
+    });
+  });
+
+  it('does not advise a new battery after a single cut-off', async () => {
+    const text = generateLog().replace('dawn', 'low_battery');
+
+    expect(await listCodes(text)).toEqual(['unexplainedDepletion']);
+  });
+
+  it.each([
+    [0, 'earlyShutoff'],
+    [100, 'litInDaylight'],
+  ])('reports a lamp stuck at %i%% as %s', async (brightnessPct, code) => {
+    const brightnessCellPattern = /^(20(?:[^,]+,){4})[^,]+/gm;
+    const text = generateLog().replace(
+      brightnessCellPattern,
+      (_, cells) => cells + brightnessPct,
+    );
+
+    expect(await listCodes(text)).toEqual([code]);
   });
 
   it('puts a battery finding before restarts', async () => {

@@ -1,14 +1,20 @@
 import {max, median, min} from 'd3-array';
 
-import {type ChargeDrop, SHARP_DROP_RATIO, findChargeDrop} from './chargeDrop';
+import {
+  type ChargeDrop,
+  SHARP_DROP_RATIO,
+  findChargeDrop,
+  findOngoingChargeDrop,
+} from './chargeDrop';
 import {type Finding, buildNightEvidence} from './finding';
 import type {NightSummary} from './nights';
 
 /** A cut-off this many nights after a lockout day is still due to the frost. */
 const FROST_RECOVERY_NIGHT_COUNT = 3;
 const MIN_LOCKOUT_DAY_COUNT = 2;
+const MIN_CAPACITY_LOSS_NIGHT_COUNT = 2;
 
-/** A battery that fills more often than this is not starved of charge. */
+/** A battery that fills more often than this receives enough charge. */
 const MAX_FULL_NIGHT_FRACTION = 0.25;
 
 /** With less charge than this fraction of a night's use, no profile would help. */
@@ -29,10 +35,13 @@ function detectChargeDropped(drop: ChargeDrop | null): BatteryFinding | null {
     drop && {
       code: 'chargeDropped',
       evidence: {
-        ...buildNightEvidence(drop.depletedNights, getCutoff),
+        ...buildNightEvidence(
+          drop.nightsInDeficit.filter(getCutoff),
+          getCutoff,
+        ),
         sinceLocalMs: drop.sinceLocalMs,
         beforeWh: getMedianChargeWh(drop.nightsBefore),
-        afterWh: getMedianChargeWh(drop.depletedNights),
+        afterWh: getMedianChargeWh(drop.nightsInDeficit),
       },
     }
   );
@@ -41,8 +50,9 @@ function detectChargeDropped(drop: ChargeDrop | null): BatteryFinding | null {
 function detectCapacityLoss(
   depletedFullNights: NightSummary[],
 ): BatteryFinding | null {
-  const usableWh = median(depletedFullNights, ({consumedWh}) => consumedWh);
-  return usableWh === undefined
+  const usableWh =
+    median(depletedFullNights, ({consumedWh}) => consumedWh) ?? 0;
+  return depletedFullNights.length < MIN_CAPACITY_LOSS_NIGHT_COUNT
     ? null
     : {
         code: 'batteryCapacityLoss',
@@ -91,8 +101,8 @@ function detectHighConsumption(
   const nightlyUseWh = max(nights, ({consumedWh}) => consumedWh) ?? 0;
   const isSteady = dailyChargeWh > getMedianChargeWh(period) * SHARP_DROP_RATIO;
   const isUseful = dailyChargeWh > nightlyUseWh * MIN_USEFUL_CHARGE_FRACTION;
-  const isStarved = fullCount <= period.length * MAX_FULL_NIGHT_FRACTION;
-  return isSteady && isUseful && isStarved
+  const isRarelyFull = fullCount <= period.length * MAX_FULL_NIGHT_FRACTION;
+  return isSteady && isUseful && isRarelyFull
     ? {
         code: 'highConsumption',
         evidence: {
@@ -134,10 +144,14 @@ function classifyDepletedNights(
 /** The finding that explains the most cut-offs comes first. */
 export function applyBatteryRules(nights: NightSummary[]): Finding[] {
   const {full, frost, deficit} = classifyDepletedNights(nights);
-  const drop = findChargeDrop(nights, deficit);
+  const depletedNights = nights.filter(getCutoff);
+  const drop =
+    depletedNights.length > 0
+      ? findChargeDrop(nights, deficit)
+      : findOngoingChargeDrop(nights);
   const steadyDeficit = deficit.slice(
     0,
-    deficit.length - (drop?.depletedNights.length ?? 0),
+    deficit.length - (drop?.nightsInDeficit.length ?? 0),
   );
   const findings = [
     detectChargeDropped(drop),
@@ -146,7 +160,6 @@ export function applyBatteryRules(nights: NightSummary[]): Finding[] {
     detectLockout(nights, frost),
   ].filter(finding => finding !== null);
 
-  const depletedNights = nights.filter(getCutoff);
   if (
     depletedNights.length > 0 &&
     !findings.some(({evidence}) => evidence.nightCount > 0)

@@ -6,12 +6,13 @@ import type {NightSummary} from './nights';
 export const SHARP_DROP_RATIO = 0.6;
 const COMPARISON_DAY_COUNT = 7;
 const MIN_BASELINE_DAY_COUNT = 2;
+const ONGOING_DROP_DAY_COUNT = 2;
 
 export interface ChargeDrop {
   sinceLocalMs: number;
   nightsBefore: NightSummary[];
   /** The deficit nights that follow the drop. */
-  depletedNights: NightSummary[];
+  nightsInDeficit: NightSummary[];
 }
 
 function findDropOfMetric(
@@ -43,18 +44,18 @@ function findDropOfMetric(
     return null;
   }
 
-  // The drop explains the cut-offs only if it lasted until they happened.
-  const depletedNights = nights
+  // The drop explains the deficit only if it lasted until then.
+  const nightsInDeficit = nights
     .slice(drop.index)
     .filter(night => deficitNights.has(night));
   const hasLasted =
-    (median(depletedNights, getMetric) ?? NaN) <=
+    (median(nightsInDeficit, getMetric) ?? NaN) <=
     drop.baseline * SHARP_DROP_RATIO;
   return hasLasted
     ? {
         sinceLocalMs: drop.night.startLocalMs,
         nightsBefore: drop.nightsBefore,
-        depletedNights,
+        nightsInDeficit,
       }
     : null;
 }
@@ -78,4 +79,27 @@ export function findChargeDrop(
       night.isComplete ? night.chargedWh : NaN,
     )
   );
+}
+
+/** Finds a drop in yield that lasts to the log's end, before any cut-off. */
+export function findOngoingChargeDrop(
+  nights: NightSummary[],
+): ChargeDrop | null {
+  const comparableNights = nights.filter(
+    night => night.isComplete && !night.isFrostLocked,
+  );
+  const lastNights = comparableNights.slice(-ONGOING_DROP_DAY_COUNT);
+  const isDraining = lastNights.every(
+    night =>
+      night.chargedWh < night.consumedWh &&
+      !night.wasFullInAfternoon &&
+      !night.wasFullInMorning,
+  );
+  return isDraining
+    ? findDropOfMetric(
+        comparableNights,
+        new Set(lastNights),
+        night => night.panelYield,
+      )
+    : null;
 }

@@ -7,6 +7,7 @@ import type {NightSummary} from './nights';
 /** A single night can be a service visit or a passing vehicle. */
 const MIN_AFFECTED_NIGHT_COUNT = 2;
 const MIN_UNLIT_HOURS = 1;
+const MIN_DAYLIGHT_LIT_HOURS = 2;
 const MIN_RESTART_COUNT = 3;
 const RESTART_WINDOW_NIGHT_COUNT = 7;
 
@@ -44,6 +45,15 @@ function detectStrayLight(nights: NightSummary[]): Finding | null {
   };
 }
 
+function detectLitInDaylight(nights: NightSummary[]): Finding | null {
+  const dayCount = nights.filter(
+    night => night.daylightLitHours >= MIN_DAYLIGHT_LIT_HOURS,
+  ).length;
+  return dayCount >= MIN_AFFECTED_NIGHT_COUNT
+    ? {code: 'litInDaylight', evidence: {dayCount}}
+    : null;
+}
+
 function detectFrequentRestarts(nights: NightSummary[]): Finding | null {
   const counts = nights.map(({restartCount}) => restartCount);
   const isFrequent = counts.some(
@@ -58,7 +68,10 @@ function detectFrequentRestarts(nights: NightSummary[]): Finding | null {
 
 /** The rules for faults that occur with a healthy battery, most serious first. */
 export function applyControlRules(nights: NightSummary[]): Finding[] {
-  return [detectEarlyShutoff, detectStrayLight, detectFrequentRestarts].flatMap(
-    detectFault => detectFault(nights) ?? [],
-  );
+  return [
+    detectEarlyShutoff,
+    detectStrayLight,
+    detectLitInDaylight,
+    detectFrequentRestarts,
+  ].flatMap(detectFault => detectFault(nights) ?? []);
 }

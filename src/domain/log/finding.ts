@@ -1,6 +1,6 @@
 import {median} from 'd3-array';
 
-import type {LogRow} from './logRow';
+import {type LogRow, ROW_INTERVAL_MS, ROW_MINUTES} from './logRow';
 import type {NightSummary} from './nights';
 
 interface NightEvidence {
@@ -27,6 +27,7 @@ export type Finding =
     }
   | {code: 'earlyShutoff'; evidence: NightEvidence & {unlitHours: number}}
   | {code: 'strayLight'; evidence: NightEvidence & {maxLux: number}}
+  | {code: 'litInDaylight'; evidence: {dayCount: number}}
   | {code: 'frequentRestarts'; evidence: {restartCount: number}}
   | {code: 'logTooShort'; evidence: {nightCount: number; minNightCount: number}}
   | {code: 'unknownFormat'; evidence: Record<string, never>};
@@ -40,7 +41,8 @@ export function buildNightEvidence(
     const row = getRow(night);
     return row && row.localMs - night.startLocalMs;
   });
-  // Rounded to the log's resolution of 15 minutes.
-  const usualMinute = Math.round((usualMs ?? 0) / 900_000) * 15;
+  // Rounded to the log's resolution.
+  const usualMinute =
+    Math.round((usualMs ?? 0) / ROW_INTERVAL_MS) * ROW_MINUTES;
   return {nightCount: nights.length, usualMinute};
 }

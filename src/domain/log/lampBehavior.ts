@@ -1,7 +1,8 @@
+import {ON_LUX_RANGE} from '../settings';
 import type {LogRow} from './logRow';
 
-/** Below every On level that a light accepts. */
-const PITCH_DARK_LUX = 1;
+/** Below this reading the lamp should be on, whatever its On level. */
+const MIN_ON_LUX = ON_LUX_RANGE.min;
 const DARK_LUX = 10;
 const EMPTY_BATT_V = 11.5;
 
@@ -18,7 +19,7 @@ export function findCutoff(rows: LogRow[]): LogRow | undefined {
   return rows.find(
     ({event, brightnessPct, lux, battV}) =>
       event === 'low_battery' ||
-      (brightnessPct === 0 && lux < PITCH_DARK_LUX && battV < EMPTY_BATT_V),
+      (brightnessPct === 0 && lux < MIN_ON_LUX && battV < EMPTY_BATT_V),
   );
 }
 
@@ -26,7 +27,8 @@ export function findCutoff(rows: LogRow[]): LogRow | undefined {
 export function findUnlitDarkRows(rows: LogRow[]): LogRow[] {
   const unlitRows: LogRow[] = [];
   // Until the lamp has come on, twilight may still be above its On level.
-  let darkLux = PITCH_DARK_LUX;
+  const comesOn = rows.some(({brightnessPct}) => brightnessPct > 0);
+  let darkLux = comesOn ? MIN_ON_LUX : DARK_LUX;
   for (const row of rows) {
     if (row.event === 'low_battery') {
       break;
@@ -51,13 +53,13 @@ export function findStrayLightSwitchOff(rows: LogRow[]): LogRow | undefined {
       return false;
     }
     const earlierLux = Math.max(
-      PITCH_DARK_LUX,
+      MIN_ON_LUX,
       rows[index - JUMP_ROW_COUNT]?.lux ?? 0,
     );
     const isJump =
       lux >= DARK_LUX && lux >= earlierLux * STRAY_LIGHT_JUMP_FACTOR;
     const laterLux = rows[index + DAWN_ROW_COUNT]?.lux ?? Infinity;
-    const isDarkAgain = rows.slice(index).some(row => row.lux < PITCH_DARK_LUX);
+    const isDarkAgain = rows.slice(index).some(row => row.lux < MIN_ON_LUX);
     return isJump && (isDarkAgain || laterLux < lux * DAWN_GROWTH_FACTOR);
   });
 }

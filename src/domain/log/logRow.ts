@@ -1,7 +1,8 @@
 import type {LogTime, TimeParser} from './logTime';
 
-export const ROW_INTERVAL_MS = 15 * 60_000;
-export const ROW_HOURS = 0.25;
+export const ROW_MINUTES = 15;
+export const ROW_INTERVAL_MS = ROW_MINUTES * 60_000;
+export const ROW_HOURS = ROW_MINUTES / 60;
 
 const COLUMN_NAMES = [
   'time',

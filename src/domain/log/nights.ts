@@ -32,6 +32,7 @@ export interface NightSummary {
   chargedWh: number;
   consumedWh: number;
   litHours: number;
+  daylightLitHours: number;
   motionCount: number;
   minBattV: number;
   minTempC: number;
@@ -71,7 +72,7 @@ function sumRows(rows: LogRow[], getValue: (row: LogRow) => number): number {
   return rows.reduce((total, row) => total + getValue(row), 0);
 }
 
-function isFrostLocked(daylightRows: LogRow[]): boolean {
+function detectFrostLockout(daylightRows: LogRow[]): boolean {
   const lockedCount = daylightRows.filter(
     ({tempC, chargeW, battV}) =>
       tempC < FREEZING_TEMP_C && chargeW <= NO_CHARGE_W && battV < FULL_BATT_V,
@@ -101,12 +102,15 @@ export function summarizeNight({
     chargedWh: 0,
     consumedWh: 0,
     litHours: 0,
+    daylightLitHours: sumRows(daylightRows, row =>
+      row.brightnessPct > 0 ? ROW_HOURS : 0,
+    ),
     motionCount: 0,
     minBattV: Infinity,
     minTempC: Infinity,
     restartCount: 0,
     panelYield: getPanelYield(daylightRows),
-    isFrostLocked: isFrostLocked(daylightRows),
+    isFrostLocked: detectFrostLockout(daylightRows),
     wasFullInAfternoon: false,
     wasFullInMorning: false,
     cutoff: findCutoff(rows),

@@ -22,7 +22,6 @@ export const errors: Record<ErrorCode, string> = {
   settingsNotAccepted: 'Light did not accept settings',
   clockNotSet: 'The light did not accept the time.',
 
-  transferBusy: 'Another transfer is running. Wait for it to finish.',
   transferStalled: 'The transfer stopped moving. Move closer and retry.',
   mtuTooSmall:
     'This connection cannot carry a transfer. Disconnect and connect again, or use another phone.',
@@ -46,7 +45,7 @@ export const errors: Record<ErrorCode, string> = {
   batteryTooLow: 'Battery too low for update',
   updateInterrupted: 'The app was closed during the update.',
   updateNotConfirmed:
-    'The light did not come back within a minute. Connect again to check its version.',
+    'The update is not confirmed yet. Connect to the light again to check its version.',
   updateNotApplied: 'The light restarted without the new firmware.',
 
   networkUnreachable: 'No connection, try later',

@@ -6,6 +6,7 @@ export const logs = {
     connect: 'Connect',
     caption: 'Performance log',
     intro: 'Battery, charging and lamp history, straight from the light.',
+    transferBusy: 'Wait for the firmware update to finish.',
     download: 'Download log',
     downloading: 'Downloading log',
     preparing: 'Asking the light for its log',

@@ -39,7 +39,10 @@ export const report = {
   },
   findings: {
     chargeDropped: {
+      title: 'The battery is draining',
       evidence:
+        'Daily charge fell from {{beforeWh}} to {{afterWh}} Wh around {{date}}.',
+      evidence_depleted:
         'Usually around {{time}}. Daily charge fell from {{beforeWh}} to {{afterWh}} Wh around {{date}}.',
       advice: 'The panel is likely covered: check it for shade, snow or dirt.',
     },
@@ -78,6 +81,12 @@ export const report = {
         'Usually around {{time}}, when the sensor read up to {{maxLux}} lux.',
       advice:
         'Another lamp likely shines on it: raise the Off level or shield the sensor.',
+    },
+    litInDaylight: {
+      title: 'The lamp stays on in daylight',
+      evidence:
+        'It was lit in bright light on {{dayCount}} of {{totalCount}} days.',
+      advice: 'The controller is likely faulty: send the log to support.',
     },
     frequentRestarts: {
       title: 'The light keeps restarting',

@@ -68,7 +68,8 @@ export function startSetupWorker(context: SliceContext): SetupWorker {
     const row = run?.rows.find(
       ({id, status}) => status === 'queued' && idsInRange.has(id),
     );
-    if (!run || !row || isSettingUp || signal.aborted) {
+    const canConnect = get().radioStatus === 'ready' && !signal.aborted;
+    if (!run || !row || isSettingUp || !canConnect) {
       return;
     }
     isSettingUp = true;
@@ -94,6 +95,7 @@ export function startSetupWorker(context: SliceContext): SetupWorker {
   const unsubscribe = subscribe((state, previousState) => {
     if (
       state.nearbyLights !== previousState.nearbyLights ||
+      state.radioStatus !== previousState.radioStatus ||
       state.setupRuns !== previousState.setupRuns
     ) {
       advanceRun();

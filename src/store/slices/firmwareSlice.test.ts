@@ -25,6 +25,7 @@ describe('refreshManifest', () => {
   it.each([
     [{manifestText: '<html>Sign in</html>'}, 'manifestInvalid'],
     [{manifestText: '{"error":"maintenance"}'}, 'manifestInvalid'],
+    [{manifestText: '[{"error":"maintenance"}]'}, 'manifestInvalid'],
     [{fault: 'error'}, 'updateServerRefused'],
     [{fault: 'offline'}, 'networkUnreachable'],
   ])('keeps the cache for %j', async (serverChanges, code) => {

@@ -1,5 +1,5 @@
 import {throttleProgress} from '@api/async/progress';
-import {type ErrorCode, getErrorCode} from '@api/errors';
+import {type ErrorCode, getErrorCode, hasErrorCode} from '@api/errors';
 import {downloadImageFile, readVerifiedImage} from '@api/firmware/imageFile';
 import {fetchReleases, requireUpdateServer} from '@api/firmware/manifest';
 import type {Progress, ProgressListener} from '@api/types';
@@ -22,7 +22,7 @@ export interface FirmwareSlice {
   /** Joins a running download for the same model. */
   downloadImage(release: FirmwareRelease): Promise<FirmwareImage>;
   cancelImageDownload(model: ModelCode): void;
-  /** Verifies the file again, and deletes the image if that fails. */
+  /** Verifies the file again, and deletes an image that is damaged or missing. */
   readImage(image: FirmwareImage): Promise<Uint8Array>;
 }
 
@@ -141,8 +141,12 @@ export function createFirmwareSlice(context: SliceContext): FirmwareSlice {
       try {
         return await readVerifiedImage(services, image, image.localPath);
       } catch (error) {
+        const paths = await services.fileStorage.listFiles(IMAGE_DIRECTORY);
+        const isUnusable =
+          hasErrorCode(error, 'imageCorrupt') ||
+          !paths.includes(image.localPath);
         // A newer download may have replaced the image in the meantime.
-        if (get().firmwareImages[image.model] === image) {
+        if (isUnusable && get().firmwareImages[image.model] === image) {
           setImage(image.model, undefined);
           await directory.deleteUnreferencedFiles();
         }

@@ -1,3 +1,4 @@
+import {rejectOnAbort} from '@api/async/abort';
 import {throttleProgress} from '@api/async/progress';
 import {type ErrorCode, getErrorCode} from '@api/errors';
 import {downloadLog} from '@api/light/logDownload';
@@ -30,7 +31,9 @@ export function createLogDownloadSlice({
     const showProgress: ProgressListener = progress =>
       set({logDownload: {lightId: light.id, status: 'downloading', progress}});
     showProgress({completedBytes: 0, totalBytes: 0});
-    const client = await sessions.getSession(light.id).waitForClient();
+    get().reserveLogSlot();
+    const session = sessions.getSession(light.id);
+    const client = await rejectOnAbort(session.waitForClient(), signal);
     const content = await downloadLog(client, {
       signal,
       onProgress: throttleProgress(showProgress),

@@ -92,6 +92,17 @@ describe('deleting logs', () => {
     expect(listPaths(app)).toHaveLength(2);
   });
 
+  it('ends Undo when a download takes the last slot', async () => {
+    const app = await startApp();
+    const [log] = await app.saveLogs(20);
+    await app.connect();
+    app.state.deleteLog(log.id);
+
+    app.state.downloadLightLog(LIGHT_ID);
+
+    expect(app.state.snackbar).toBeNull();
+  });
+
   it('deletes the file when Undo is no longer offered', async () => {
     const app = await startApp();
     const [log] = await app.saveLogs(1);

@@ -8,6 +8,8 @@ const LOG_DIRECTORY = 'logs';
 const DELETED_TEXT_KEY = 'logs.deleted';
 
 export interface LogsSlice {
+  /** Ends an Undo that needs the slot which the next log will take. */
+  reserveLogSlot(): void;
   /** At the cap, deletes the oldest log once the new one is stored. */
   saveLog(light: Light, content: Uint8Array): Promise<void>;
   setLogNote(logId: string, note: string): void;
@@ -70,16 +72,18 @@ export function createLogsSlice(context: SliceContext): LogsSlice {
   }
 
   return {
-    saveLog: async (light, content) => {
+    reserveLogSlot: () => {
       const {logs, snackbar} = get();
       const slotCount = Object.keys(logs).length + undoableLogs.length;
-      // The new log takes a slot that Undo would need.
       if (
         snackbar?.textKey === DELETED_TEXT_KEY &&
         slotCount >= MAX_LOG_COUNT
       ) {
         get().hideSnackbar(snackbar.id);
       }
+    },
+    saveLog: async (light, content) => {
+      get().reserveLogSlot();
       const replacedLog = findLogToReplace(get().logs);
       const log = createRecord(light, content.length);
       await directory.addFile({

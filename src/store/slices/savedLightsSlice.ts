@@ -9,7 +9,7 @@ export interface SavedLightsSlice {
   recordConnection(info: LightInfo): void;
   /** Stores a snapshot, unless a group is missing from `groups`. */
   recordSettings(lightId: string, groups: Partial<SettingGroups>): void;
-  /** For a write whose outcome is not known yet. The history is kept. */
+  /** Drops a snapshot that may no longer be true. The history is kept. */
   invalidateSettings(lightId: string): void;
   renameLight(lightId: string, labels: LightLabels): void;
   /** Disconnects the light if it is connected. */

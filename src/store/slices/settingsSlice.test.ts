@@ -89,6 +89,15 @@ describe('applySettings', () => {
     expect(app.state.savedLights[LIGHT_ID].lastKnownSettings).toBeNull();
   });
 
+  it('lets the read-back decide after a garbled reply', async () => {
+    const app = await startConnectedApp();
+    app.light.state.faults.replyOverrides = {set: '{"ok":tr'};
+
+    expect(
+      (await applySettings(app, {ambient})).mismatch.actualValue.ambientOnLux,
+    ).toBe(10);
+  });
+
   it('recovers from a write that never settles', async () => {
     const app = await startConnectedApp('write-hangs');
 

@@ -12,6 +12,7 @@ import {
   type SettingGroup,
   type SettingGroups,
   hasClockSegment,
+  mergeSettingGroups,
 } from '@domain/settings';
 
 import {
@@ -71,6 +72,7 @@ export function createSettingsSlice({
       if (!hasErrorCode(error, 'commandUnsupported')) {
         throw error;
       }
+      setLightValue(queryClient, session.lightId, 'clockDriftSec', null);
     }
   }
 
@@ -92,6 +94,10 @@ export function createSettingsSlice({
         ),
       );
       const groups = getSettingGroups(queryClient, lightId);
+      // A partial read shows that the earlier snapshot cannot be confirmed.
+      if (Object.values(groups).some(Boolean) && !mergeSettingGroups(groups)) {
+        get().invalidateSettings(lightId);
+      }
       get().recordSettings(lightId, groups);
       return groups;
     },

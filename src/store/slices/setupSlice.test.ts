@@ -139,6 +139,30 @@ describe('setup run', () => {
     expect(app.light.state.receivedCommands).toEqual([]);
   });
 
+  it('notes a light that lacks the clock which the template needs', async () => {
+    const app = await startApp('no-clock');
+    await startRun(app, {
+      template: buildTemplate(
+        createTimedProfile(buildSegments({clockTime: '22:00'})),
+      ),
+    });
+
+    await setUpLights(app);
+
+    expect(getRow(app)).toMatchObject({status: 'verified', lacksClock: true});
+  });
+
+  it('keeps the queue while Bluetooth is off', async () => {
+    const app = await startApp();
+    await startRun(app);
+    app.radio.setAdapterState('bluetoothOff');
+    setTimeout(() => app.radio.setAdapterState('ready'), 4000);
+
+    await setUpLights(app);
+
+    expect(getRow(app).status).toBe('verified');
+  });
+
   it('blinks a light without saving or writing to it', async () => {
     const app = await startApp();
     await startRun(app);

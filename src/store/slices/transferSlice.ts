@@ -1,12 +1,10 @@
-import {AppError} from '@api/errors';
-
 import type {SliceContext} from '../types';
 
 type TransferKind = 'log' | 'firmware';
 
 export interface TransferSlice {
   activeTransfer: TransferKind | null;
-  /** Runs one transfer at a time, and keeps the screen on until it ends. */
+  /** Keeps the screen on until `task` ends. `activeTransfer` must be null. */
   runTransfer<T>(
     kind: TransferKind,
     task: (signal: AbortSignal) => Promise<T>,
@@ -16,20 +14,12 @@ export interface TransferSlice {
 
 export function createTransferSlice({
   set,
-  get,
   services: {keepAwake},
 }: SliceContext): TransferSlice {
   let controller: AbortController | null = null;
   return {
     activeTransfer: null,
     runTransfer: async (kind, task) => {
-      const {activeTransfer} = get();
-      if (activeTransfer) {
-        throw new AppError(
-          'transferBusy',
-          `Transfer refused: kind=${kind}, activeTransfer=${activeTransfer}`,
-        );
-      }
       controller = new AbortController();
       const releaseKeepAwake = keepAwake.acquireLock();
       set({activeTransfer: kind});

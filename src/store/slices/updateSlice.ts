@@ -157,7 +157,12 @@ export function createUpdateSlice({
           runSteps(lightId, release, signal),
         );
       } catch (error) {
-        enterState(lightId, 'failed', getErrorCode(error));
+        const errorCode = getErrorCode(error);
+        enterState(lightId, 'failed', errorCode);
+        // The light's screens have closed, so only a snackbar can explain this.
+        if (errorCode === 'updateNotConfirmed') {
+          get().showError(errorCode);
+        }
       }
       set({updateProgress: null});
       haptics.playFeedback(

@@ -48,7 +48,12 @@ export function describeFinding(
     case 'chargeDropped':
       return {
         ...depletion,
+        ...(nightCount === 0 && {
+          ...warning,
+          title: t('findings.chargeDropped.title'),
+        }),
         evidence: t('findings.chargeDropped.evidence', {
+          context: nightCount > 0 ? 'depleted' : undefined,
           time,
           beforeWh: Math.round(evidence.beforeWh),
           afterWh: Math.round(evidence.afterWh),
@@ -110,6 +115,16 @@ export function describeFinding(
           maxLux: evidence.maxLux,
         }),
         fixRoute: 'Thresholds',
+      };
+    case 'litInDaylight':
+      return {
+        ...warning,
+        icon: 'white-balance-sunny',
+        title: t('findings.litInDaylight.title'),
+        evidence: t('findings.litInDaylight.evidence', {
+          ...evidence,
+          totalCount,
+        }),
       };
     case 'frequentRestarts':
       return {

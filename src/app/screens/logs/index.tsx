@@ -2,7 +2,11 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {formatLightName} from '@domain/light';
-import {MAX_LOG_COUNT, needsSending, sortNewestFirst} from '@domain/logFile';
+import {
+  MAX_LOG_COUNT,
+  needsSending,
+  sortLogsNewestFirst,
+} from '@domain/logFile';
 import {ActionButton} from '@lib/components/ActionButton';
 import {BarButton, BottomBar} from '@lib/components/BottomBar';
 import {EmptyState} from '@lib/components/EmptyState';
@@ -22,7 +26,7 @@ export function LogsScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const light = useAppStore(selectConnectedLight);
-  const logs = sortNewestFirst(useAppStore(state => state.logs));
+  const logs = sortLogsNewestFirst(useAppStore(state => state.logs));
   const [logIdsToSend, setLogIdsToSend] = useState<string[] | null>(null);
   const unsentLogIds = logs.filter(needsSending).map(({id}) => id);
   const openScan = (): void => navigation.popTo('Main', {screen: 'Scan'});

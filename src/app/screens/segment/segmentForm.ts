@@ -10,8 +10,8 @@ import {
 import {createIntegerTextSchema} from '@domain/range';
 import {
   ANCHORS,
-  DURATION_MIN_RANGE,
-  OFFSET_MIN_RANGE,
+  DURATION_MINUTES_RANGE,
+  OFFSET_MINUTES_RANGE,
   PERCENT_RANGE,
   type Segment,
 } from '@domain/segment';
@@ -27,8 +27,8 @@ export const CLOCK_TIME_FORMAT: TextFormat = {
 export const segmentFormSchema = z.object({
   anchor: z.enum(ANCHORS),
   clockTime: z.string().refine(normalizeClockTime, {error: 'ruleViolated'}),
-  offsetMin: createIntegerTextSchema(OFFSET_MIN_RANGE),
-  durationMin: createIntegerTextSchema(DURATION_MIN_RANGE),
+  offsetMin: createIntegerTextSchema(OFFSET_MINUTES_RANGE),
+  durationMin: createIntegerTextSchema(DURATION_MINUTES_RANGE),
   brightnessPct: createIntegerTextSchema(PERCENT_RANGE),
 });
 

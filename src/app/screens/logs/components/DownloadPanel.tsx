@@ -68,7 +68,7 @@ export function DownloadPanel({lightId}: {lightId: string}): ReactElement {
           {t('logs.caption')}
         </AppText>
         <AppText color="panelCaption">
-          {activeTransfer ? t('errors.transferBusy') : t('logs.intro')}
+          {activeTransfer ? t('logs.transferBusy') : t('logs.intro')}
         </AppText>
         <ActionButton
           variant="panel"

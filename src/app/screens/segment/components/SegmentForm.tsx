@@ -13,8 +13,8 @@ import {MINUTES_PER_DAY} from '@domain/nightAxis';
 import {
   ANCHORS,
   type Anchor,
-  DURATION_MIN_RANGE,
-  OFFSET_MIN_RANGE,
+  DURATION_MINUTES_RANGE,
+  OFFSET_MINUTES_RANGE,
   PERCENT_RANGE,
   type Segment,
 } from '@domain/segment';
@@ -125,7 +125,7 @@ export function SegmentForm({
           label={t('schedule.offset')}
           description={t('schedule.offsetDescription')}
           unit={t('units.minutesSymbol')}
-          range={OFFSET_MIN_RANGE}
+          range={OFFSET_MINUTES_RANGE}
           step={MINUTE_STEP}
         />
         <NumberField
@@ -134,7 +134,7 @@ export function SegmentForm({
           label={t('schedule.duration')}
           description={formatMinutes(t, segment.durationMin)}
           unit={t('units.minutesSymbol')}
-          range={DURATION_MIN_RANGE}
+          range={DURATION_MINUTES_RANGE}
           step={MINUTE_STEP}
         />
         <NumberField
