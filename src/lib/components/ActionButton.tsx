@@ -2,7 +2,13 @@ import type {ReactElement} from 'react';
 import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {Button, type ButtonProps} from 'react-native-paper';
 
-import {type ColorRole, MIN_TOUCH_SIZE, RADII, useAppTheme} from '../theme';
+import {
+  type ColorRole,
+  MAX_BUTTON_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADII,
+  useAppTheme,
+} from '../theme';
 import type {IconName} from './AppIcon';
 
 interface Appearance {
@@ -28,9 +34,6 @@ const APPEARANCES = {
   },
   panelText: {mode: 'text', foreground: 'panelAccent'},
 } satisfies Record<string, Appearance>;
-
-/** Paper keeps a label on one line, which larger text would overflow. */
-const MAX_FONT_SIZE_MULTIPLIER = 1.5;
 
 interface ActionButtonProps {
   label: string;
@@ -69,7 +72,7 @@ export function ActionButton({
       loading={isBusy}
       onPress={() => onPress()}
       accessibilityLabel={accessibilityLabel}
-      maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+      maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
       labelStyle={isCompact && styles.compactLabel}
       style={[styles.button, style]}
       contentStyle={mode === 'text' ? styles.textContent : styles.content}>

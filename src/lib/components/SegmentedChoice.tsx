@@ -2,7 +2,13 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {TouchableRipple} from 'react-native-paper';
 
-import {MIN_TOUCH_SIZE, RADII, SPACING, createStylesHook} from '../theme';
+import {
+  MAX_BUTTON_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SPACING,
+  createStylesHook,
+} from '../theme';
 import {AppIcon} from './AppIcon';
 import {AppText} from './AppText';
 import {Row} from './Row';
@@ -39,7 +45,10 @@ export function SegmentedChoice<Value extends string | number>({
             ]}>
             <Row gap="xs">
               {isSelected && <AppIcon name="check" size={18} color={color} />}
-              <AppText variant="titleMedium" color={color}>
+              <AppText
+                variant="titleMedium"
+                color={color}
+                maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}>
                 {option.label}
               </AppText>
             </Row>

@@ -8,3 +8,6 @@ export const MIN_TOUCH_SIZE = 48;
 export const TILE_SIZE = 44;
 
 export const DISABLED_OPACITY = 0.45;
+
+/** A button's label stays on one line, which larger text would overflow. */
+export const MAX_BUTTON_FONT_SCALE = 1.5;

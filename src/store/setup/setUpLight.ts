@@ -31,11 +31,9 @@ async function applyTemplate(
     await get().readSettings(lightId),
     target,
   );
-  // applySettings addresses the light by id, so the session must still be this one.
-  await session.waitForClient();
 
   set({setupActivity: {lightId, step: 'writing'}});
-  return get().applySettings(lightId, target, changedGroups);
+  return get().writeSettings(session, target, changedGroups);
 }
 
 /** Applies the run's template and records the outcome in the light's row. */

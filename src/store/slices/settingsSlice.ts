@@ -41,6 +41,12 @@ export interface SettingsSlice {
    * compares each of `groups` that `target` has, and stops at the first failure.
    * Also sets the clock if `target` has a clock segment. Never rejects.
    */
+  writeSettings(
+    session: LightSession,
+    target: Partial<SettingGroups>,
+    groups: readonly SettingGroup[],
+  ): Promise<ApplyResult>;
+  /** `writeSettings` for the light that the user has opened, never a run's light. */
   applySettings(
     lightId: string,
     target: Partial<SettingGroups>,
@@ -101,12 +107,16 @@ export function createSettingsSlice({
       get().recordSettings(lightId, groups);
       return groups;
     },
-    applySettings: async (lightId, target, groups = SETTING_GROUPS) => {
+    applySettings: async (lightId, target, groups = SETTING_GROUPS) =>
+      get().connection?.lightId === lightId
+        ? get().writeSettings(sessions.getSession(lightId), target, groups)
+        : {writtenGroups: [], errorCode: 'disconnected'},
+    writeSettings: async (session, target, groups) => {
+      const {lightId} = session;
       const writtenGroups: SettingGroup[] = [];
       // Captured after each read-back, because a lost link clears the cache.
       let reportedGroups: Partial<SettingGroups> = {};
       try {
-        const session = sessions.getSession(lightId);
         for (const group of groups) {
           const value = target[group];
           if (!value) {

@@ -163,6 +163,18 @@ describe('setup run', () => {
     expect(getRow(app).status).toBe('verified');
   });
 
+  it('refuses another write to the light in progress', async () => {
+    const app = await startApp();
+    await startRun(app, {chosenLights: [buildLight()]});
+    await waitUntil(() => app.state.setupActivity?.step === 'writing');
+
+    const result = await app.state.applySettings(app.light.id, {
+      ambient: {ambientOnLux: 1, ambientOffLux: 9},
+    });
+
+    expect(result.errorCode).toBe('disconnected');
+  });
+
   it('blinks a light without saving or writing to it', async () => {
     const app = await startApp();
     await startRun(app);
