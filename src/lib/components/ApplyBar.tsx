@@ -35,7 +35,7 @@ interface ApplyBarProps {
   write: SettingsWrite;
   /** Null while there is nothing valid to apply. */
   onApply: (() => void) | null;
-  /** The secondary action. */
+  /** The secondary action. It makes room for the wider label during a write. */
   children?: ReactNode;
 }
 
@@ -49,7 +49,7 @@ export function ApplyBar({
   const isLinkUp = useIsLinkUp(lightId);
   return (
     <BottomBar>
-      {children}
+      {!write.isPending && children}
       <BarButton
         label={write.isPending ? t('settings.applying') : t('settings.apply')}
         isBusy={write.isPending}

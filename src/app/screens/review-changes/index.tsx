@@ -91,7 +91,6 @@ export function ReviewChangesScreen({
         <BarButton
           variant="text"
           label={t('common.cancel')}
-          isDisabled={write.isPending}
           onPress={navigation.goBack}
         />
       </ApplyBar>

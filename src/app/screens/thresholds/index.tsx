@@ -71,7 +71,6 @@ export function ThresholdsScreen({
       <ApplyBar lightId={lightId} write={write} onApply={applyValues}>
         <RestoreFactoryButton
           lightId={lightId}
-          isDisabled={write.isPending}
           onRestore={ambient => {
             form.reset(THRESHOLDS_FORM.createFormValues(ambient));
             write.start({target: {ambient}, draftKind: 'ambient'});

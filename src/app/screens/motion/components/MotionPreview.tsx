@@ -77,9 +77,11 @@ export function MotionPreview({
             {motionEnabled ? t('motion.idle') : t('schedule.anchor.dawn')}
           </ChartLabel>
         </Svg>
-        <View style={[styles.walker, walkerPosition]}>
-          <AppIcon name="walk" size={WALKER_SIZE} color="onPanel" />
-        </View>
+        {motionEnabled && (
+          <View style={[styles.walker, walkerPosition]}>
+            <AppIcon name="walk" size={WALKER_SIZE} color="onPanel" />
+          </View>
+        )}
       </View>
     </SurfaceCard>
   );

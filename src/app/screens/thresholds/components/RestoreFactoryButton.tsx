@@ -10,13 +10,11 @@ import {useIsLinkUp, useLightValue} from '@lib/hooks/useLight';
 
 interface RestoreFactoryButtonProps {
   lightId: string;
-  isDisabled: boolean;
   onRestore: (factoryThresholds: AmbientSettings) => void;
 }
 
 export function RestoreFactoryButton({
   lightId,
-  isDisabled,
   onRestore,
 }: RestoreFactoryButtonProps): ReactElement {
   const {t} = useTranslation();
@@ -34,7 +32,7 @@ export function RestoreFactoryButton({
       <BarButton
         variant="text"
         label={t('thresholds.restoreFactory')}
-        isDisabled={isDisabled || isPending || !isLinkUp}
+        isDisabled={isPending || !isLinkUp}
         onPress={() => setIsAsking(true)}
       />
       {isAsking && (
