@@ -49,6 +49,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core free, which halves a two-core machine.
+  maxWorkers: '100%',
   projects: [
     {
       ...commonOptions,
