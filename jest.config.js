@@ -51,6 +51,8 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one core free, which halves a two-core machine.
   maxWorkers: '100%',
+  // A worker's heap grows with each suite, which slows it down and delays its exit.
+  workerIdleMemoryLimit: '800MB',
   projects: [
     {
       ...commonOptions,
