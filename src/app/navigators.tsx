@@ -7,7 +7,7 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 
-import {useAppStore} from '@lib/hooks/useAppStore';
+import {useConnectedLightId} from '@lib/hooks/useLight';
 import {type AppTheme, useAppTheme} from '@lib/theme';
 
 import {DrawerMenu} from './drawer';
@@ -41,10 +41,6 @@ const DRAWER_WIDTH = 288;
 
 // A light's screens exist only while it is connected. When the connection ends,
 // React Navigation removes them, which returns to Scan and discards their state.
-function useConnectedLightId(): string | undefined {
-  return useAppStore(state => state.connection?.lightId);
-}
-
 function DrawerNavigator(): ReactElement {
   const lightId = useConnectedLightId();
   return (

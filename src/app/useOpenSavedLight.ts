@@ -1,13 +1,13 @@
 import {useCallback} from 'react';
 
-import {useAppStore} from '@lib/hooks/useAppStore';
+import {useConnectedLightId} from '@lib/hooks/useLight';
 
 import {useStackNavigation} from './useStackNavigation';
 
 /** Opens Overview for the connected light, and Scan filtered to any other. */
 export function useOpenSavedLight(): (lightId: string) => void {
   const navigation = useStackNavigation();
-  const connectedLightId = useAppStore(state => state.connection?.lightId);
+  const connectedLightId = useConnectedLightId();
   return useCallback(
     lightId =>
       navigation.popTo(

@@ -42,6 +42,13 @@ export const logFileSchema = z.object({
 
 export type LogFile = z.infer<typeof logFileSchema>;
 
+export function listLogsOfLight(
+  logs: Record<string, LogFile>,
+  lightId: string,
+): LogFile[] {
+  return Object.values(logs).filter(log => log.lightId === lightId);
+}
+
 export function sortLogsNewestFirst(logs: Record<string, LogFile>): LogFile[] {
   return sort(Object.values(logs), ({createdAt}) => createdAt).reverse();
 }

@@ -1,3 +1,5 @@
+import {ascending, descending} from 'd3-array';
+
 import {type Light, formatLightName} from './light';
 import {formatModelName} from './models';
 
@@ -36,15 +38,8 @@ export function sortByLabel<T>(
         digits.padStart(SORT_KEY_DIGIT_COUNT, '0'),
       ),
     }))
-    .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
+    .sort((first, second) => ascending(first.sortKey, second.sortKey))
     .map(({item}) => item);
-}
-
-function compareStrings(first: string, second: string): number {
-  if (first === second) {
-    return 0;
-  }
-  return first < second ? -1 : 1;
 }
 
 /** Groups by normalized site label. The group without a site comes last. */
@@ -86,7 +81,7 @@ export function findRecentLights(
 ): Light[] {
   return [...lights]
     .sort((first, second) =>
-      compareStrings(second.lastConnectedAt, first.lastConnectedAt),
+      descending(first.lastConnectedAt, second.lastConnectedAt),
     )
     .slice(0, maxCount);
 }

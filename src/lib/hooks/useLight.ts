@@ -23,6 +23,11 @@ export function useLightValue<Name extends LightValueName>(
   });
 }
 
+/** Stays defined during a reconnect or a reboot, when the link is down. */
+export function useConnectedLightId(): string | undefined {
+  return useAppStore(state => state.connection?.lightId);
+}
+
 export function useLightName(lightId: string): string {
   return useAppStore(state => selectLightName(state, lightId));
 }

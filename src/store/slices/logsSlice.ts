@@ -1,5 +1,10 @@
 import {type Light, formatLightName} from '@domain/light';
-import {type LogFile, MAX_LOG_COUNT, findLogToReplace} from '@domain/logFile';
+import {
+  type LogFile,
+  MAX_LOG_COUNT,
+  findLogToReplace,
+  listLogsOfLight,
+} from '@domain/logFile';
 
 import {createFileDirectory} from '../fileDirectory';
 import type {SliceContext} from '../types';
@@ -45,9 +50,11 @@ export function createLogsSlice(context: SliceContext): LogsSlice {
     });
   }
 
-  function removeRecord({id}: LogFile): void {
+  function removeRecords(logs: LogFile[]): void {
     set(state => {
-      delete state.logs[id];
+      for (const {id} of logs) {
+        delete state.logs[id];
+      }
     });
     void directory.deleteUnreferencedFiles();
   }
@@ -90,10 +97,10 @@ export function createLogsSlice(context: SliceContext): LogsSlice {
         path: log.path,
         writeTo: path => fileStorage.writeFile(path, content),
         addRecord: () => addRecord(log),
-        revertRecord: () => removeRecord(log),
+        revertRecord: () => removeRecords([log]),
       });
       if (replacedLog) {
-        removeRecord(replacedLog);
+        removeRecords([replacedLog]);
       }
     },
     setLogNote: (logId, note) =>
@@ -118,11 +125,9 @@ export function createLogsSlice(context: SliceContext): LogsSlice {
           onPress: () => deletedLogs.forEach(addRecord),
         },
       });
-      removeRecord(log);
+      removeRecords([log]);
     },
     deleteLogsOfLight: lightId =>
-      Object.values(get().logs)
-        .filter(log => log.lightId === lightId)
-        .forEach(removeRecord),
+      removeRecords(listLogsOfLight(get().logs, lightId)),
   };
 }

@@ -11,6 +11,7 @@ import {ModelGlyph} from '@lib/components/ModelGlyph';
 import {Row, RowBody} from '@lib/components/Row';
 import {SectionHeader} from '@lib/components/SectionHeader';
 import {useAppStore} from '@lib/hooks/useAppStore';
+import {useConnectedLightId} from '@lib/hooks/useLight';
 import {RADII, SPACING} from '@lib/theme';
 
 import {useOpenSavedLight} from '../../useOpenSavedLight';
@@ -21,7 +22,7 @@ export function DrawerLights({onSelect}: {onSelect: () => void}): ReactElement {
   const {t} = useTranslation();
   const openSavedLight = useOpenSavedLight();
   const savedLights = useAppStore(state => state.savedLights);
-  const connectedLightId = useAppStore(state => state.connection?.lightId);
+  const connectedLightId = useConnectedLightId();
   const lights = useMemo(
     () => findRecentLights(Object.values(savedLights), MAX_LIGHT_COUNT),
     [savedLights],

@@ -9,6 +9,7 @@ import {AppText} from '@lib/components/AppText';
 import {Row, RowBody} from '@lib/components/Row';
 import {useAnnouncement} from '@lib/hooks/useAnnouncement';
 import {useAppStore} from '@lib/hooks/useAppStore';
+import {useConnectedLightId} from '@lib/hooks/useLight';
 import {RADII, SPACING, TONES, useAppTheme} from '@lib/theme';
 
 import {useOpenSavedLight} from '../../../useOpenSavedLight';
@@ -34,9 +35,7 @@ export function FindingCard({
   const {colors} = useAppTheme();
   const navigation = useStackNavigation();
   const openSavedLight = useOpenSavedLight();
-  const isConnected = useAppStore(
-    state => state.connection?.lightId === lightId,
-  );
+  const isConnected = useConnectedLightId() === lightId;
   const isSaved = useAppStore(state => lightId in state.savedLights);
   const {background, foreground} = TONES[tone];
   useAnnouncement(title);

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {needsSending} from '@domain/logFile';
+import {listLogsOfLight, needsSending} from '@domain/logFile';
 import {useAppStore} from '@lib/hooks/useAppStore';
 
 import {useStackNavigation} from '../../../useStackNavigation';
@@ -11,7 +11,7 @@ export function LogsTile({lightId}: {lightId: string}): ReactElement {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const allLogs = useAppStore(state => state.logs);
-  const logs = Object.values(allLogs).filter(log => log.lightId === lightId);
+  const logs = listLogsOfLight(allLogs, lightId);
   const hasFailed = useAppStore(
     ({logDownload}) =>
       logDownload?.lightId === lightId && logDownload.status === 'failed',

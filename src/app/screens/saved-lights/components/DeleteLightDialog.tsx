@@ -2,9 +2,11 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {type Light, formatLightName} from '@domain/light';
+import {listLogsOfLight} from '@domain/logFile';
 import {AppDialog} from '@lib/components/AppDialog';
 import {SelectionCard} from '@lib/components/SelectionCard';
 import {useAppStore} from '@lib/hooks/useAppStore';
+import {useConnectedLightId} from '@lib/hooks/useLight';
 
 interface DeleteLightDialogProps {
   light: Light;
@@ -17,13 +19,10 @@ export function DeleteLightDialog({
 }: DeleteLightDialogProps): ReactElement {
   const {t} = useTranslation();
   const deleteLight = useAppStore(state => state.deleteLight);
-  const isConnected = useAppStore(
-    state => state.connection?.lightId === light.id,
-  );
+  const isConnected = useConnectedLightId() === light.id;
   const deleteLogsOfLight = useAppStore(state => state.deleteLogsOfLight);
   const logCount = useAppStore(
-    state =>
-      Object.values(state.logs).filter(log => log.lightId === light.id).length,
+    state => listLogsOfLight(state.logs, light.id).length,
   );
   const [shouldDeleteLogs, setShouldDeleteLogs] = useState(false);
 
