@@ -40,7 +40,7 @@ function startBundler(): void {
   process.on('SIGTERM', () => bundler.kill());
 }
 
-async function startEverything(): Promise<void> {
+async function startDevEnvironment(): Promise<void> {
   await startDevServers();
   console.log(`
 Duskline, with simulated lights
@@ -53,7 +53,7 @@ Duskline, with simulated lights
   startBundler();
 }
 
-startEverything().catch((error: Error) => {
+startDevEnvironment().catch((error: Error) => {
   console.error(`Cannot start the local servers: ${error.message}`);
   process.exit(1);
 });

@@ -23,10 +23,10 @@ export function SimulatorPanel({
   onClose,
 }: SimulatorPanelProps): ReactElement {
   // The simulation is mutable, so the panel renders again after each change.
-  const [, renderAgain] = useReducer((count: number) => count + 1, 0);
+  const [, forceRender] = useReducer((count: number) => count + 1, 0);
   // The app changes it too, as when a one-time fault is used up.
   useEffect(() => {
-    const timer = setInterval(renderAgain, 1000);
+    const timer = setInterval(forceRender, 1000);
     return () => clearInterval(timer);
   }, []);
 
@@ -51,7 +51,7 @@ export function SimulatorPanel({
           label="Walk to the next lights"
           onPress={() => {
             walkToNextLights(simulation);
-            renderAgain();
+            forceRender();
           }}
         />
         {Object.entries(FAULT_SWITCHES).map(([title, switches]) => (
@@ -66,7 +66,7 @@ export function SimulatorPanel({
                     value={isOn(simulation)}
                     onValueChange={value => {
                       setOn(simulation, value);
-                      renderAgain();
+                      forceRender();
                     }}
                   />
                 </Row>

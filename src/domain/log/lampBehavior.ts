@@ -27,8 +27,8 @@ export function findCutoff(rows: LogRow[]): LogRow | undefined {
 export function findUnlitDarkRows(rows: LogRow[]): LogRow[] {
   const unlitRows: LogRow[] = [];
   // Until the lamp has come on, twilight may still be above its On level.
-  const comesOn = rows.some(({brightnessPct}) => brightnessPct > 0);
-  let darkLux = comesOn ? MIN_ON_LUX : DARK_LUX;
+  const hasLitRow = rows.some(({brightnessPct}) => brightnessPct > 0);
+  let darkLux = hasLitRow ? MIN_ON_LUX : DARK_LUX;
   for (const row of rows) {
     if (row.event === 'low_battery') {
       break;

@@ -26,7 +26,7 @@ export function SegmentScreen({
   const {segments, issues, saveSegments} = useScheduleDraft(lightId);
   const segment = segments[segmentIndex];
 
-  function moveTo(targetIndex: number): void {
+  function moveSegmentToIndex(targetIndex: number): void {
     saveSegments(moveSegment(segments, segmentIndex, targetIndex));
     navigation.setParams({segmentIndex: targetIndex});
   }
@@ -48,13 +48,13 @@ export function SegmentScreen({
           icon="arrow-up"
           label={t('schedule.moveUp')}
           isDisabled={segmentIndex === 0}
-          onPress={() => moveTo(segmentIndex - 1)}
+          onPress={() => moveSegmentToIndex(segmentIndex - 1)}
         />
         <IconAction
           icon="arrow-down"
           label={t('schedule.moveDown')}
           isDisabled={segmentIndex === segments.length - 1}
-          onPress={() => moveTo(segmentIndex + 1)}
+          onPress={() => moveSegmentToIndex(segmentIndex + 1)}
         />
       </ScreenHeader>
       <SegmentForm

@@ -35,7 +35,7 @@ export function SetupChecklistScreen({
     choicesById[id] ?? model === template.model;
   const chosenLights = lights.filter(isChosen);
 
-  function startVisit(): void {
+  function startReturnVisit(): void {
     startSetupRun({template, site, namePattern: '', chosenLights});
     navigation.popToTop();
     navigation.navigate('SetupRun');
@@ -67,7 +67,7 @@ export function SetupChecklistScreen({
         <BarButton
           label={t('setup.startChecklist', {count: chosenLights.length})}
           isDisabled={chosenLights.length === 0}
-          onPress={() => runGuarded(startVisit)}
+          onPress={() => runGuarded(startReturnVisit)}
         />
       </BottomBar>
       {guardDialog}

@@ -33,7 +33,7 @@ export function SetupChoicesScreen({
   const [site, setSite] = useState<string>();
   const template = templates.find(({id}) => id === templateId) ?? templates[0];
 
-  const startWalk = labelForm.handleSubmit(labels =>
+  const startNewLightsRun = labelForm.handleSubmit(labels =>
     runGuarded(() => {
       if (template) {
         startSetupRun({template, ...labels});
@@ -74,7 +74,7 @@ export function SetupChoicesScreen({
       </ScreenScrollView>
       <BottomBar>
         {mode === 'newLights' ? (
-          <BarButton label={t('setup.start')} onPress={startWalk} />
+          <BarButton label={t('setup.start')} onPress={startNewLightsRun} />
         ) : (
           <BarButton
             label={t('setup.next')}

@@ -25,14 +25,14 @@ export function DownloadPanel({lightId}: {lightId: string}): ReactElement {
   const downloadLightLog = useAppStore(state => state.downloadLightLog);
   const cancelTransfer = useAppStore(state => state.cancelTransfer);
   const canDownload = useIsLinkUp(lightId) && !activeTransfer;
-  const [isAsking, setIsAsking] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function startDownload(): void {
-    setIsAsking(false);
+    setIsDialogOpen(false);
     void downloadLightLog(lightId);
   }
   const requestDownload = logToReplace
-    ? () => setIsAsking(true)
+    ? () => setIsDialogOpen(true)
     : startDownload;
 
   if (download?.status === 'downloading') {
@@ -79,11 +79,11 @@ export function DownloadPanel({lightId}: {lightId: string}): ReactElement {
           style={styles.button}
         />
       </SurfaceCard>
-      {isAsking && logToReplace && (
+      {isDialogOpen && logToReplace && (
         <LogCapDialog
           oldestLog={logToReplace}
           onConfirm={startDownload}
-          onCancel={() => setIsAsking(false)}
+          onCancel={() => setIsDialogOpen(false)}
         />
       )}
     </>

@@ -21,7 +21,7 @@ export function RunActions({run, isRunning}: RunActionsProps): ReactElement {
   const finishSetupRun = useAppStore(state => state.finishSetupRun);
   const closeSetupRun = useAppStore(state => state.closeSetupRun);
   const {runGuarded, guardDialog} = useTransferGuard();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const unfinishedCount = countUnfinishedRows(run);
   // A light keeps an earlier site label, so the run's own label can have no light.
   const reportSite = useAppStore(({savedLights}) => {
@@ -57,7 +57,9 @@ export function RunActions({run, isRunning}: RunActionsProps): ReactElement {
       <BarButton
         variant="outlined"
         label={t('setup.finish')}
-        onPress={unfinishedCount > 0 ? () => setIsAsking(true) : finishSetupRun}
+        onPress={
+          unfinishedCount > 0 ? () => setIsDialogOpen(true) : finishSetupRun
+        }
       />
       {!isRunning && (
         <BarButton
@@ -66,14 +68,14 @@ export function RunActions({run, isRunning}: RunActionsProps): ReactElement {
           onPress={() => runGuarded(resumeSetupRun)}
         />
       )}
-      {isAsking && (
+      {isDialogOpen && (
         <AppDialog
           title={t('setup.finishTitle')}
           message={t('setup.finishMessage', {count: unfinishedCount})}
           confirmLabel={t('setup.finish')}
           cancelLabel={t('connection.keepGoing')}
           onConfirm={finishSetupRun}
-          onCancel={() => setIsAsking(false)}
+          onCancel={() => setIsDialogOpen(false)}
         />
       )}
       {guardDialog}

@@ -14,7 +14,7 @@ export function SaveTemplateButton({light}: {light: Light}): ReactElement {
   const addTemplate = useAppStore(state => state.addTemplate);
   const showSuccess = useAppStore(state => state.showSuccess);
   const settings = mergeSettingGroups(useSettingGroups(light.id));
-  const [isNaming, setIsNaming] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   return (
     <>
@@ -23,13 +23,13 @@ export function SaveTemplateButton({light}: {light: Light}): ReactElement {
         icon="plus"
         label={settings ? t('templates.saveTitle') : t('siteReport.notRead')}
         isDisabled={!settings}
-        onPress={() => setIsNaming(true)}
+        onPress={() => setIsDialogOpen(true)}
       />
-      {isNaming && settings && (
+      {isDialogOpen && settings && (
         <TemplateNameDialog
           title={t('templates.saveTitle')}
           message={t('templates.saveMessage', {name: formatLightName(light)})}
-          onClose={() => setIsNaming(false)}
+          onClose={() => setIsDialogOpen(false)}
           onSave={name => {
             addTemplate({name, model: light.model, settings});
             showSuccess({textKey: 'templates.saved'});

@@ -18,7 +18,7 @@ export function RestoreFactoryButton({
   onRestore,
 }: RestoreFactoryButtonProps): ReactElement {
   const {t} = useTranslation();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isLinkUp = useIsLinkUp(lightId);
   const {
     data: factory,
@@ -33,17 +33,17 @@ export function RestoreFactoryButton({
         variant="text"
         label={t('thresholds.restoreFactory')}
         isDisabled={isPending || !isLinkUp}
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsDialogOpen(true)}
       />
-      {isAsking && (
+      {isDialogOpen && (
         <AppDialog
           title={t('thresholds.restoreTitle')}
           message={factory && t('thresholds.restoreMessage', factory)}
           confirmLabel={t('thresholds.restore')}
           isConfirmDisabled={!factory || !isLinkUp}
-          onCancel={() => setIsAsking(false)}
+          onCancel={() => setIsDialogOpen(false)}
           onConfirm={() => {
-            setIsAsking(false);
+            setIsDialogOpen(false);
             if (factory) {
               onRestore(factory);
             }
