@@ -14,16 +14,14 @@ export function createLinkedLight(overrides = {}, profile = LINK_PROFILES.ios) {
   });
   const connection = light.acceptConnection(profile);
   const controller = new AbortController();
-  const progress = [];
   return {
     light,
     connection,
     controller,
-    progress,
     client: createLightClient(light.id, connection, NOTIFY_CHANNELS),
     options: {
       signal: controller.signal,
-      onProgress: ({completedBytes}) => progress.push(completedBytes),
+      onProgress: () => {},
     },
   };
 }
